@@ -1,0 +1,7 @@
+module.exports = {
+  presets: ['babel-preset-expo'],
+  env: {
+    // Rewrites Paper's barrel imports, so that unused components stay out of the release bundle.
+    production: { plugins: ['react-native-paper/babel'] },
+  },
+};
