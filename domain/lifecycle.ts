@@ -53,6 +53,12 @@ export function listChangedFields(before: EndpointFields, after: EndpointFields)
   return CONTENT_FIELDS.filter((field) => before[field] !== after[field]);
 }
 
+/** `fields` may be a whole card, whose id, events or derived fields must not be copied. */
+function pickContent(fields: EndpointFields): Pick<EndpointFields, ContentField> {
+  const entries = CONTENT_FIELDS.map((field) => [field, fields[field]]);
+  return Object.fromEntries(entries) as Pick<EndpointFields, ContentField>;
+}
+
 function logEvent(
   endpoint: Endpoint,
   details: EventDetails,
@@ -65,8 +71,9 @@ function logEvent(
 
 export function createEndpoint(fields: EndpointFields, context: MutationContext): Endpoint {
   const endpoint: Endpoint = {
-    ...fields,
     id: context.generateId(),
+    ...pickContent(fields),
+    state: fields.state,
     archived: false,
     createdAt: context.at,
     updatedAt: context.at,
@@ -91,7 +98,7 @@ export function editEndpoint(
   if (changedFields.length === 0) return changeState(endpoint, fields.state, context);
 
   const editedEndpoint = logEvent(
-    { ...endpoint, ...fields, state: endpoint.state },
+    { ...endpoint, ...pickContent(fields) },
     { kind: 'Edited', text: formatEditedFields(changedFields) },
     context,
   );
