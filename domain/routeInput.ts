@@ -15,7 +15,9 @@ const ENCLOSED_TEXT =
 const METHOD_PREFIX =
   /^(?:\*\*|`)?(GET|POST|PUT|PATCH|DELETE|HEAD|OPTIONS|TRACE|CONNECT)(?:\*\*|`)?(?::\s*|\s+)/i;
 const HTTP_VERSION_SUFFIX = /\sHTTP\/\d(?:\.\d)?$/i;
-const URL_ORIGIN = /^https?:\/\/[^/?#\s]+\/?/i;
+const URL_ORIGIN = /^https?:\/\/[^/?#\s]+(?:\/|(?=[?#]|$))/i;
+/** Ends a path in an OpenAPI YAML file. After a slash, a colon starts a parameter instead. */
+const KEY_COLON_SUFFIX = /([^/:\s]):$/;
 
 /** Removes the quotes, backticks or Markdown emphasis around `text`. */
 function unquoteText(text: string): string {
@@ -39,7 +41,9 @@ export function parseRouteInput(text: string): RouteInput {
   );
   const methodName = METHOD_PREFIX.exec(line)?.[1];
   const target = line.replace(METHOD_PREFIX, '').replace(HTTP_VERSION_SUFFIX, '').trim();
-  const route = trimText(unquoteText(target).replace(URL_ORIGIN, '/'));
+  const route = trimText(
+    unquoteText(target).replace(URL_ORIGIN, '/').replace(KEY_COLON_SUFFIX, '$1'),
+  );
 
   if (!route.startsWith('/') || hasLineBreak(route)) return { route: trimmedText };
   return methodName === undefined ? { route } : { route, method: toHttpMethod(methodName) };
