@@ -14,6 +14,9 @@ import { DEFAULT_SETTINGS, SETTING_NAMES, type Settings } from '@/domain/setting
 /** The version of the stored values and of the backup file. */
 export const SCHEMA_VERSION = 1;
 
+/** The one form that Date.parse reads alike in every engine and time zone. */
+const ISO_TIMESTAMP = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(?:\.\d+)?(?:Z|[+-]\d\d:\d\d)$/;
+
 type JsonObject = Record<string, unknown>;
 
 /** Returns undefined, which is not a JSON value, when `text` is not JSON. */
@@ -38,7 +41,7 @@ function isOneOf(allowedValues: readonly unknown[], value: unknown): boolean {
 }
 
 function isTimestamp(value: unknown): boolean {
-  return typeof value === 'string' && !Number.isNaN(Date.parse(value));
+  return typeof value === 'string' && ISO_TIMESTAMP.test(value) && !Number.isNaN(Date.parse(value));
 }
 
 function isConsumerCount(value: unknown): boolean {
