@@ -1,7 +1,8 @@
 import type { Endpoint } from '@/domain/endpoint';
 import type { Settings } from '@/domain/settings';
-import { isBlank } from '@/domain/text';
+import { countCodePoints, isBlank } from '@/domain/text';
 import { formatFilenameTimestamp } from '@/domain/timestamps';
+import { MAX_LENGTHS } from '@/domain/validation';
 
 import {
   isJsonObject,
@@ -89,7 +90,16 @@ export function deserializeBackup(bytes: Uint8Array): Backup {
   }
   const { settings, isValid } = validateSettings(file.settings);
   if (!isValid) throw createDamageError('its settings are not valid');
+  assertLength('default owner', settings.defaultOwner, MAX_LENGTHS.owner);
+  assertLength('receipt header', settings.receiptHeader, MAX_LENGTHS.receiptHeader);
   return { endpoints, settings };
+}
+
+/** The `settings` value has no byte limit, so these lengths keep it readable on Android. */
+function assertLength(label: string, setting: string, maxLength: number): void {
+  if (countCodePoints(setting) > maxLength) {
+    throw createDamageError(`its ${label} is longer than ${maxLength} characters`);
+  }
 }
 
 function createDamageError(cause: string): InvalidBackupError {
