@@ -14,3 +14,8 @@ export function getCorruptDataKey(index: number): string {
 export function isCorruptDataKey(key: string): boolean {
   return key === CORRUPT_DATA_KEY || key.startsWith(`${CORRUPT_DATA_KEY}.`);
 }
+
+/** The corrupt data keys among `keys`, by index: `backup.2` comes before `backup.10`. */
+export function filterCorruptDataKeys(keys: readonly string[]): string[] {
+  return keys.filter(isCorruptDataKey).sort((a, b) => a.length - b.length || (a < b ? -1 : 1));
+}

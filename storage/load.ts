@@ -4,8 +4,8 @@ import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
 import { countUtf8Bytes } from './capacity';
 import {
   ENDPOINTS_KEY,
+  filterCorruptDataKeys,
   getCorruptDataKey,
-  isCorruptDataKey,
   MIGRATION_KEY,
   SETTINGS_KEY,
 } from './keys';
@@ -65,8 +65,9 @@ async function replaceCorruptValue(
 async function loadSettings(client: StorageClient, rawValue: string | null): Promise<Settings> {
   if (rawValue === null) return DEFAULT_SETTINGS;
   const { settings, isValid } = validateSettings(parseJson(rawValue));
-  if (!isValid)
+  if (!isValid) {
     await replaceCorruptValue(client, SETTINGS_KEY, rawValue, serializeSettings(settings));
+  }
   return settings;
 }
 
@@ -101,6 +102,6 @@ export async function loadStoredData(client: StorageClient): Promise<StoredData>
 
   const { endpoints, endpointsByteCount } = await loadEndpoints(client, rawEndpoints);
   const settings = await loadSettings(client, rawSettings);
-  const corruptDataKeys = (await client.listKeys()).filter(isCorruptDataKey).sort();
+  const corruptDataKeys = filterCorruptDataKeys(await client.listKeys());
   return { endpoints, endpointsByteCount, settings, corruptDataKeys };
 }

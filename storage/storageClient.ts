@@ -7,6 +7,7 @@ export interface StorageClient {
   readValue: (key: string) => Promise<string | null>;
   /** Writes the migration marker before the first value. */
   writeValue: (key: string, value: string) => Promise<void>;
+  /** Includes the keys whose last read was rejected, which iOS no longer lists. */
   listKeys: () => Promise<readonly string[]>;
   removeKeys: (keys: readonly string[]) => Promise<void>;
 }
@@ -38,7 +39,9 @@ export function createStorageClient(storage: KeyValueStorage): StorageClient {
       await storage.setItem(key, value);
     },
 
-    listKeys: () => storage.getAllKeys(),
+    async listKeys() {
+      return [...new Set([...(await storage.getAllKeys()), ...unreadableKeys])];
+    },
 
     async removeKeys(keys) {
       // Cleared first, because a rejected multiRemove may still have removed the marker.
