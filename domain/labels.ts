@@ -1,5 +1,6 @@
 import type { ChangeType, EndpointFields, EndpointState } from './endpoint';
 import type { Gate, GateReason, GateResult } from './gate';
+import type { SettingName } from './settings';
 import type { ReleaseStatus } from './summary';
 
 export const CHANGE_TYPE_LABELS: Record<ChangeType, string> = {
@@ -50,6 +51,11 @@ export const FIELD_LABELS: Record<keyof EndpointFields, string> = {
   fallbackPlan: 'Fallback plan',
   validationProof: 'Validation proof',
   nextReleaseAction: 'Next release action',
+};
+
+export const SETTING_LABELS: Record<SettingName, string> = {
+  defaultOwner: 'Default owner',
+  receiptHeader: 'Receipt header',
 };
 
 /** What moves a card forward, by the reason for its gate. */
