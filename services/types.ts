@@ -17,7 +17,7 @@ export interface PickedDirectory {
 }
 
 export interface PickedFile {
-  /** Reads from the start of the file, and stops after `maxByteCount` bytes. */
+  /** Reads from the start of the file, and stops after `maxByteCount` bytes. Call it once. */
   readBytes: (maxByteCount: number) => Promise<Uint8Array>;
 }
 

@@ -1,0 +1,10 @@
+// Metro resolves a font import to an asset id.
+declare module '*.otf' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.ttf' {
+  const assetId: number;
+  export default assetId;
+}
