@@ -1,0 +1,84 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { colors } from '@/constants/theme';
+import { useAppContext } from '@/context/AppContext';
+import { useToast } from '@/context/ToastContext';
+import { useAsyncAction } from '@/context/useAsyncAction';
+import { useCardCommands } from '@/context/useCardCommands';
+import type { Endpoint } from '@/domain/endpoint';
+
+import { getArchiveAction } from '../archiveAction';
+import { DeleteDialog } from '../dialogs/DeleteDialog';
+import { Dialog } from '../dialogs/Dialog';
+import { DialogOption } from '../dialogs/DialogOption';
+import { IconButton } from '../IconButton';
+
+interface CardMenuProps {
+  endpoint: Endpoint;
+  onDeleted: () => void;
+}
+
+/** The header button for Duplicate, Archive or Restore, and Delete. */
+export function CardMenu({ endpoint, onDeleted }: CardMenuProps): ReactElement {
+  const { actions } = useAppContext();
+  const { archiveCards, unarchiveCards, duplicateCard } = useCardCommands();
+  const { showToast } = useToast();
+  const { runAction } = useAsyncAction();
+  const [openDialog, setOpenDialog] = useState<'menu' | 'delete'>();
+  const toggleArchived = endpoint.archived ? unarchiveCards : archiveCards;
+
+  function closeDialog(): void {
+    setOpenDialog(undefined);
+  }
+
+  function runCommand(command: () => Promise<boolean>): void {
+    closeDialog();
+    runAction(command);
+  }
+
+  async function deleteCard(): Promise<void> {
+    await actions.deleteEndpoints([endpoint.id]);
+    showToast({ title: 'Card deleted' });
+    onDeleted();
+  }
+
+  return (
+    <>
+      <IconButton icon="more-vertical" label="More actions" onPress={() => setOpenDialog('menu')} />
+      {openDialog === 'menu' && (
+        <Dialog
+          title="Card actions"
+          onDismiss={closeDialog}
+          buttons={[{ label: 'Cancel', onPress: closeDialog }]}
+        >
+          <View>
+            <DialogOption
+              label="Duplicate"
+              icon="copy"
+              onPress={() => runCommand(() => duplicateCard(endpoint))}
+            />
+            <DialogOption
+              {...getArchiveAction(endpoint.archived)}
+              onPress={() => runCommand(() => toggleArchived([endpoint]))}
+            />
+            <DialogOption
+              label="Delete"
+              icon="trash-2"
+              color={colors.danger}
+              onPress={() => setOpenDialog('delete')}
+            />
+          </View>
+        </Dialog>
+      )}
+      {openDialog === 'delete' && (
+        <DeleteDialog
+          title="Delete card"
+          description={`This removes ${endpoint.method} ${endpoint.route} and its timeline. It cannot be undone.`}
+          onDelete={deleteCard}
+          onClose={closeDialog}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { GUTTER, spacing } from '@/constants/theme';
+
+import type { FieldFocus } from './useFieldFocus';
+
+interface FormScrollViewProps {
+  focus: FieldFocus;
+  children: ReactNode;
+}
+
+export function FormScrollView({
+  focus: { scrollViewRef, contentRef, handleViewportHeight },
+  children,
+}: FormScrollViewProps): ReactElement {
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      keyboardShouldPersistTaps="handled"
+      onLayout={({ nativeEvent }) => handleViewportHeight(nativeEvent.layout.height)}
+    >
+      <View ref={contentRef} collapsable={false} style={styles.content}>
+        {children}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg + spacing.xs, padding: GUTTER },
+});

@@ -1,0 +1,68 @@
+import { useState, type ReactElement } from 'react';
+
+import { useToast } from '@/context/ToastContext';
+import { useCardCommands } from '@/context/useCardCommands';
+import type { Endpoint, EndpointState } from '@/domain/endpoint';
+import { STATE_LABELS } from '@/domain/labels';
+import { formatCount } from '@/domain/numbers';
+
+import { ActionTiles } from '../ActionTiles';
+import { getArchiveAction } from '../archiveAction';
+import { StateDialog } from '../dialogs/StateDialog';
+
+interface SelectionActionsProps {
+  endpoints: readonly Endpoint[];
+  isArchive: boolean;
+  /** Called after a successful write. A failure or a copied receipt keeps the selection. */
+  onComplete: () => void;
+}
+
+export function SelectionActions({
+  endpoints,
+  isArchive,
+  onComplete,
+}: SelectionActionsProps): ReactElement {
+  const { copyReceipt, archiveCards, unarchiveCards } = useCardCommands();
+  const { showToast } = useToast();
+  const [isChangingState, setIsChangingState] = useState(false);
+  const disabled = endpoints.length === 0;
+
+  async function toggleArchived(): Promise<void> {
+    const isSaved = await (isArchive ? unarchiveCards(endpoints) : archiveCards(endpoints));
+    if (isSaved) onComplete();
+  }
+
+  function reportStateChange(toState: EndpointState, cardCount: number): void {
+    showToast({ title: `${formatCount(cardCount, 'card')} moved to ${STATE_LABELS[toState]}` });
+    onComplete();
+  }
+
+  return (
+    <>
+      <ActionTiles
+        actions={[
+          {
+            label: 'Copy receipt',
+            icon: 'copy',
+            disabled,
+            onPress: () => void copyReceipt(endpoints),
+          },
+          {
+            label: 'Change state',
+            icon: 'arrow-right',
+            disabled,
+            onPress: () => setIsChangingState(true),
+          },
+          { ...getArchiveAction(isArchive), disabled, onPress: () => void toggleArchived() },
+        ]}
+      />
+      {isChangingState && (
+        <StateDialog
+          endpoints={endpoints}
+          onChanged={(toState) => reportStateChange(toState, endpoints.length)}
+          onClose={() => setIsChangingState(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+
+import { useStoreValue } from '@/context/AppContext';
+import { STORAGE_REMEDY } from '@/context/messages';
+import { getUsagePercent, USAGE_WARNING_PERCENT } from '@/storage/capacity';
+
+import { Notice } from '../Notice';
+import { TextButton } from '../TextButton';
+
+export function StorageNotice({
+  onOpenSettings,
+}: {
+  onOpenSettings: () => void;
+}): ReactElement | null {
+  const usagePercent = useStoreValue(({ endpointsByteCount }) =>
+    getUsagePercent(endpointsByteCount),
+  );
+  if (usagePercent < USAGE_WARNING_PERCENT) return null;
+  return (
+    <Notice icon="hard-drive" title={`Storage is ${usagePercent}% full`} detail={STORAGE_REMEDY}>
+      <TextButton label="Open Settings" onPress={onOpenSettings} />
+    </Notice>
+  );
+}
