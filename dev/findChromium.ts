@@ -5,10 +5,11 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'goog
 
 /** Returns `CHROMIUM_PATH` if it is set, and otherwise the first Chromium executable on `PATH`. */
 export function findChromium(): string {
+  // Expo's declarations type `process.env` values as `any`.
+  const { CHROMIUM_PATH, PATH = '' } = process.env as Record<string, string | undefined>;
   const executablePath =
-    process.env.CHROMIUM_PATH ??
-    (process.env.PATH ?? '')
-      .split(path.delimiter)
+    CHROMIUM_PATH ??
+    PATH.split(path.delimiter)
       .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
       .find((candidatePath) => existsSync(candidatePath));
   if (executablePath === undefined) {

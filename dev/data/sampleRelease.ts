@@ -1,0 +1,207 @@
+import type { Endpoint } from '@/domain/endpoint';
+import type { Settings } from '@/domain/settings';
+
+import {
+  APPROVAL_STEPS,
+  ARCHIVING_STEPS,
+  buildCard,
+  editFields,
+  moveTo,
+  SHIPPING_STEPS,
+  writeNote,
+} from './cardHistory';
+
+export const SAMPLE_SETTINGS: Settings = {
+  defaultOwner: 'Checkout',
+  receiptHeader: 'Orders API, release 2027.02',
+};
+
+/** An invented release: nine active cards that cover every gate, and three archived ones. */
+export function buildSampleRelease(): Endpoint[] {
+  return [
+    buildCard(
+      {
+        method: 'DELETE',
+        route: '/v1/customers/{id}/sources',
+        changeType: 'Removed',
+        owner: 'Payments',
+        consumerCount: 34,
+        risk: 'Critical',
+        backwardCompatible: 'No',
+        compatibilityNotes: 'Replaced by DELETE /v1/payment_methods/{id}.',
+        consumerImpact: 'Merchants on the legacy card vault get 410.',
+        nextReleaseAction: 'Agree on a grace period with support.',
+      },
+      [moveTo('InReview')],
+      0.2,
+    ),
+    buildCard(
+      {
+        method: 'POST',
+        route: '/v2/oauth/token',
+        changeType: 'Auth',
+        owner: 'Identity',
+        consumerCount: 18,
+        risk: 'Critical',
+        backwardCompatible: 'Partial',
+        compatibilityNotes: 'Public clients must send a PKCE verifier.',
+        consumerImpact: 'Two partner apps still use the implicit flow.',
+        fallbackPlan: 'Turn off the require_pkce flag.',
+        validationProof: 'Login suite green on staging, build 4810.',
+        nextReleaseAction: 'Enable for all tenants on Tuesday.',
+      },
+      APPROVAL_STEPS,
+      0.5,
+    ),
+    buildCard(
+      {
+        method: 'GET',
+        route: '/v1/orders',
+        changeType: 'ResponseShape',
+        owner: 'Checkout',
+        consumerCount: 10,
+        backwardCompatible: 'No',
+        compatibilityNotes: 'total moves from a number to an object with amount and currency',
+        consumerImpact: 'Mobile app below 5.2 and two partner exports read total as a number.',
+        nextReleaseAction: 'Confirm the partner cut-over date.',
+      },
+      [
+        editFields({
+          risk: 'High',
+          validationProof: 'Contract suite green on staging, build 4812.',
+        }),
+        moveTo('InReview'),
+        writeNote('Partner A confirmed. Partner B still open.'),
+      ],
+      1,
+    ),
+    buildCard(
+      {
+        method: 'PATCH',
+        route: '/v1/subscriptions/{id}',
+        changeType: 'RequestShape',
+        owner: 'Billing',
+        consumerCount: 12,
+        backwardCompatible: 'Partial',
+        compatibilityNotes: 'prorate gives way to proration_behavior. Both work for one release.',
+        fallbackPlan: 'Keep reading prorate.',
+        validationProof: 'Replayed one day of production requests.',
+      },
+      [moveTo('InReview')],
+      3,
+    ),
+    buildCard(
+      {
+        method: 'GET',
+        route: '/v1/invoices/{id}/lines',
+        changeType: 'Deprecation',
+        owner: 'Billing',
+        consumerCount: 7,
+        backwardCompatible: 'Yes',
+        compatibilityNotes: 'Sends a Sunset header. Lines are embedded in the invoice.',
+        validationProof: 'Header checked on staging.',
+        nextReleaseAction: 'Announce the sunset date.',
+      },
+      APPROVAL_STEPS,
+      6,
+    ),
+    buildCard(
+      {
+        method: 'POST',
+        route: '/v1/webhooks/retry',
+        changeType: 'Behavior',
+        owner: 'Platform',
+        consumerCount: 52,
+        backwardCompatible: 'Yes',
+        compatibilityNotes: 'Retries back off exponentially, up to 72 hours.',
+        validationProof: 'Canary at 5% for two days.',
+      },
+      SHIPPING_STEPS,
+      20,
+    ),
+    buildCard(
+      {
+        method: 'PUT',
+        route: '/v1/accounts/{id}/limits',
+        changeType: 'Renamed',
+        owner: 'Risk',
+        consumerCount: 4,
+        risk: 'High',
+        backwardCompatible: 'Partial',
+        compatibilityNotes: 'Was /v1/accounts/{id}/quota, which now redirects with 308.',
+        fallbackPlan: 'Serve both paths.',
+      },
+      [],
+      26,
+    ),
+    buildCard(
+      {
+        method: 'GET',
+        route: '/v1/balance/history',
+        changeType: 'Added',
+        owner: 'Payments',
+        consumerCount: 0,
+        backwardCompatible: 'Yes',
+        compatibilityNotes: 'New, with cursor pagination.',
+        validationProof: 'Load test at 400 requests per second.',
+      },
+      APPROVAL_STEPS,
+      30,
+    ),
+    buildCard(
+      {
+        method: 'GET',
+        route: '/v2/reports/daily',
+        changeType: 'VersionBump',
+        owner: 'Platform',
+        consumerCount: 5,
+        risk: 'Low',
+        backwardCompatible: 'Yes',
+        compatibilityNotes: 'Same payload as v1, with UTC day boundaries.',
+      },
+      [],
+      48,
+    ),
+    buildCard(
+      {
+        method: 'POST',
+        route: '/v1/payouts',
+        changeType: 'RequestShape',
+        owner: 'Payments',
+        consumerCount: 9,
+        backwardCompatible: 'Yes',
+        validationProof: 'Sandbox payouts settled.',
+      },
+      ARCHIVING_STEPS,
+      400,
+    ),
+    buildCard(
+      {
+        method: 'GET',
+        route: '/v1/carts/{id}',
+        changeType: 'ResponseShape',
+        owner: 'Checkout',
+        consumerCount: 3,
+        risk: 'Low',
+        backwardCompatible: 'Yes',
+        validationProof: 'Contract suite green.',
+      },
+      ARCHIVING_STEPS,
+      420,
+    ),
+    buildCard(
+      {
+        method: 'DELETE',
+        route: '/v1/sessions/all',
+        changeType: 'Added',
+        owner: 'Identity',
+        consumerCount: 1,
+        risk: 'Low',
+        backwardCompatible: 'Yes',
+        validationProof: 'Security review signed off.',
+      },
+      ARCHIVING_STEPS,
+      440,
+    ),
+  ];
+}

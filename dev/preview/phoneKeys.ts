@@ -1,0 +1,40 @@
+import { BackHandler } from 'react-native';
+
+type BackListener = () => boolean | null | undefined;
+
+/** Escape stands in for Android back, which reaches the most recent listener first. */
+function emulateBackKey(): void {
+  const listeners = new Set<BackListener>();
+  BackHandler.addEventListener = (_eventName, listener) => {
+    listeners.add(listener as BackListener);
+    return { remove: () => listeners.delete(listener as BackListener) };
+  };
+  document.addEventListener('keyup', ({ key }) => {
+    if (key === 'Escape') [...listeners].reverse().some((listener) => listener());
+  });
+}
+
+/** React Native for Web ignores `submitBehavior`, so Enter would add a line instead of moving on. */
+function emulateNextKey(): void {
+  document.addEventListener(
+    'keydown',
+    (event) => {
+      const { key, target } = event;
+      if (
+        key !== 'Enter' ||
+        !(target instanceof HTMLTextAreaElement) ||
+        target.enterKeyHint !== 'next'
+      )
+        return;
+      event.preventDefault();
+      const inputs = [...document.querySelectorAll<HTMLElement>('input, textarea')];
+      inputs[inputs.indexOf(target) + 1]?.focus();
+    },
+    { capture: true },
+  );
+}
+
+export function emulatePhoneKeys(): void {
+  emulateBackKey();
+  emulateNextKey();
+}
