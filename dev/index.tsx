@@ -5,11 +5,16 @@ import { App } from '@/app/App';
 import { createBrowserServices } from './preview/browserServices';
 import { emulatePhoneKeys } from './preview/phoneKeys';
 import { applyScenario } from './preview/scenarios';
+import { emulateTextScale } from './preview/textScale';
 
-const scenarioName = new URLSearchParams(location.search).get('scenario');
+const parameters = new URLSearchParams(location.search);
+const scenarioName = parameters.get('scenario');
+const fontScale = parameters.get('fontScale');
+
 const browserServices = createBrowserServices();
 const services =
   scenarioName === null ? browserServices : applyScenario(scenarioName, browserServices);
 
 emulatePhoneKeys();
+if (fontScale !== null) emulateTextScale(Number(fontScale));
 registerRootComponent(() => <App services={services} />);
