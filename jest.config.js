@@ -18,7 +18,8 @@ function createPlatformProject(platform) {
     testMatch: ['<rootDir>/test/app/**/*.test.tsx', '<rootDir>/test/services/device.test.ts'],
     resolver: 'react-native-worklets/jest/resolver',
     moduleNameMapper: { ...SOURCE_ALIAS, ...GESTURE_HANDLER_ALIASES },
-    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setup/libraryMocks.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup/consoleGuard.ts'],
   };
 }
 
