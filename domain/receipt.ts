@@ -3,7 +3,7 @@ import type { Endpoint } from './endpoint';
 import { formatGateResult, RELEASE_STATUS_LABELS, STATE_LABELS } from './labels';
 import { sortEndpointsByGate } from './queries';
 import { summarizeEndpoints, type ReleaseStatus } from './summary';
-import { isBlank, splitLines } from './text';
+import { isBlank, replaceLineBreaks } from './text';
 import { formatZonedTimestamp } from './timestamps';
 
 export interface ReceiptOptions {
@@ -15,7 +15,7 @@ export interface ReceiptOptions {
 
 /** Marks continuation lines, so that a user's text can never read as another field or block. */
 function formatText(text: string): string {
-  return isBlank(text) ? 'none recorded' : splitLines(text).join('\n  | ');
+  return isBlank(text) ? 'none recorded' : replaceLineBreaks(text, '\n  | ');
 }
 
 function formatBlock(endpoint: Endpoint): string {

@@ -5,7 +5,9 @@ const FILLERS = String.raw`\u034F\u061C\u115F\u1160\u3164\uFE00-\uFE0F\uFFA0`;
 
 const VISIBLE_CHARACTER = new RegExp(`[^${PADDING}${FILLERS}]`);
 const UNPADDED_TEXT = new RegExp(`[^${PADDING}](?:.*[^${PADDING}])?`, 's');
-const LINE_BREAK = /\r\n|[\n\v\f\r\u0085\u2028\u2029]/;
+const LINE_BREAK_CHARACTER = String.raw`[\n\v\f\r\u0085\u2028\u2029]`;
+const LINE_BREAKS = new RegExp(`\r\n|${LINE_BREAK_CHARACTER}`, 'g');
+const LINE_BREAK_RUNS = new RegExp(`${LINE_BREAK_CHARACTER}+`, 'g');
 
 export function isBlank(text: string): boolean {
   return !VISIBLE_CHARACTER.test(text);
@@ -17,18 +19,17 @@ export function trimText(text: string): string {
 }
 
 export function hasLineBreak(text: string): boolean {
-  return LINE_BREAK.test(text);
+  return text.search(LINE_BREAKS) >= 0;
 }
 
-export function splitLines(text: string): string[] {
-  return text.split(LINE_BREAK);
+/** Replaces each line break, of any convention, with `replacement`. */
+export function replaceLineBreaks(text: string, replacement: string): string {
+  return text.replace(LINE_BREAKS, replacement);
 }
 
 /** Replaces each run of line breaks with one space. */
 export function joinLines(text: string): string {
-  return splitLines(text)
-    .filter((line) => line !== '')
-    .join(' ');
+  return text.replace(LINE_BREAK_RUNS, ' ');
 }
 
 /** The stored form of single-line input. */
@@ -38,16 +39,9 @@ export function normalizeLine(text: string): string {
 
 /** The stored form of multi-line input: trimmed, with LF line breaks. */
 export function normalizeNote(text: string): string {
-  return splitLines(trimText(text)).join('\n');
+  return replaceLineBreaks(trimText(text), '\n');
 }
 
 export function countCodePoints(text: string): number {
   return Array.from(text).length;
-}
-
-export function takeCodePoints(text: string, count: number): string {
-  // A code point has at most two UTF-16 code units, so the rest of `text` need not be iterated.
-  return Array.from(text.slice(0, count * 2))
-    .slice(0, count)
-    .join('');
 }

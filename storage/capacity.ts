@@ -14,7 +14,8 @@ export class StorageFullError extends Error {
 }
 
 export function countUtf8Bytes(text: string): number {
-  return new TextEncoder().encode(text).length;
+  // One pass, where `encode` takes two. A UTF-16 code unit needs at most three bytes.
+  return new TextEncoder().encodeInto(text, new Uint8Array(text.length * 3)).written;
 }
 
 /** The share of the content limit that `byteCount` takes, as an integer from 0 to 100. */
