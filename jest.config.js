@@ -16,6 +16,13 @@ function createPlatformProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/app/**/*.test.tsx', '<rootDir>/test/services/device.test.ts'],
+    // The preset's Babel caller, with the React Compiler on as in app.json.
+    transform: {
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+      ],
+    },
     resolver: 'react-native-worklets/jest/resolver',
     moduleNameMapper: { ...SOURCE_ALIAS, ...GESTURE_HANDLER_ALIASES },
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setup/libraryMocks.ts'],

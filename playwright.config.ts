@@ -29,7 +29,7 @@ export default defineConfig({
   webServer: {
     command: 'npm run dev',
     // The bundle that preview.html loads. Its first response arrives when Metro has built it.
-    url: `${baseURL}/dev/index.bundle?platform=web&dev=true&minify=false`,
+    url: `${baseURL}/dev/index.bundle?platform=web&dev=true&minify=false&transform.reactCompiler=true`,
     timeout: 600_000,
     env: {
       PORT: String(port),

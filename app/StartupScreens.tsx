@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { EraseDialog } from '@/components/dialogs/EraseDialog';
 import { Logo } from '@/components/Logo';
 import { StatusScreen } from '@/components/StatusScreen';
-import { useAnnouncement } from '@/components/useAnnouncement';
 import { colors } from '@/constants/theme';
+import { useAnnouncement } from '@/context/announcements';
 import { useAppContext } from '@/context/AppContext';
 import { useAsyncAction } from '@/context/useAsyncAction';
 

@@ -6,7 +6,7 @@ import { colors, RULE_WIDTH, spacing } from '@/constants/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { useIsCompact } from './useIsCompact';
+import { useIsCompact } from './layoutHooks';
 
 interface TileAction {
   label: string;

@@ -10,6 +10,7 @@ import {
 import { colors, RULE_WIDTH, spacing } from '@/constants/theme';
 
 import { Icon, type IconName } from './Icon';
+import { useIsCompact } from './layoutHooks';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -64,12 +65,14 @@ export function Button({
 /** Buttons of equal width. Each takes its own line when its label needs the room. */
 export function ButtonRow({ buttons }: { buttons: readonly ButtonProps[] }): ReactElement {
   const { fontScale } = useWindowDimensions();
+  const isCompact = useIsCompact();
   return (
     <View style={styles.row}>
       {buttons.map((button) => (
         <Button
           key={button.label}
           {...button}
+          icon={isCompact ? undefined : button.icon}
           style={{ flexGrow: 1, flexBasis: MIN_ROW_BUTTON_WIDTH * fontScale }}
         />
       ))}

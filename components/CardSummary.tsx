@@ -1,13 +1,17 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colors, GUTTER, RULE_WIDTH, spacing } from '@/constants/theme';
 import type { Endpoint } from '@/domain/endpoint';
 import { CHANGE_TYPE_LABELS, STATE_LABELS } from '@/domain/labels';
 
+import { joinPhrases } from './joinPhrases';
 import { describeResult, ResultChips } from './ResultChips';
 import { RouteLine } from './RouteLine';
 import { Caption } from './Text';
+
+/** With less room than this beside them, the chips move to a line of their own. */
+const MIN_ATTRIBUTES_WIDTH = 108;
 
 function listAttributes({ changeType, state, archived }: Endpoint): string[] {
   return [CHANGE_TYPE_LABELS[changeType], STATE_LABELS[state], ...(archived ? ['Archived'] : [])];
@@ -22,15 +26,23 @@ export function describeCard(endpoint: Endpoint): string {
   ].join(', ');
 }
 
+interface CardSummaryProps {
+  endpoint: Endpoint;
+  /** For a list that mixes active and archived cards. */
+  marksArchived?: boolean;
+}
+
 /** The content of a card's row. */
-export function CardSummary({ endpoint }: { endpoint: Endpoint }): ReactElement {
-  // No-break spaces make the line wrap between attributes, and not inside "In review".
-  const attributes = listAttributes(endpoint).map((text) => text.replaceAll(' ', '\u00A0'));
+export function CardSummary({ endpoint, marksArchived = false }: CardSummaryProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const attributes = listAttributes({ ...endpoint, archived: marksArchived && endpoint.archived });
   return (
     <View style={styles.summary}>
       <RouteLine endpoint={endpoint} />
       <View style={styles.statusLine}>
-        <Caption style={styles.attributes}>{attributes.join(' · ')}</Caption>
+        <Caption style={{ flexGrow: 1, flexBasis: MIN_ATTRIBUTES_WIDTH * fontScale }}>
+          {joinPhrases(attributes)}
+        </Caption>
         <ResultChips fields={endpoint} />
       </View>
     </View>
@@ -57,5 +69,4 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  attributes: { flexGrow: 1, flexBasis: 112 },
 });

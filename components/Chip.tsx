@@ -4,6 +4,7 @@ import { StyleSheet, type AccessibilityProps, type StyleProp, type ViewStyle } f
 import { colors, RULE_WIDTH, spacing } from '@/constants/theme';
 
 import { Icon, type IconName } from './Icon';
+import { useIsCompact } from './layoutHooks';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -26,6 +27,7 @@ export function Chip({
   style,
   ...touchableProps
 }: ChipProps): ReactElement {
+  const hasIcons = !useIsCompact();
   const color = isSelected ? colors.textOnSolid : colors.textSecondary;
   const textVariant = isSelected ? 'captionStrong' : 'caption';
   return (
@@ -35,11 +37,11 @@ export function Chip({
       isSolid={isSelected}
       style={[styles.chip, isSelected && styles.selectedChip, style]}
     >
-      {leadingIcon && <Icon name={leadingIcon} size={14} color={color} />}
+      {hasIcons && leadingIcon && <Icon name={leadingIcon} size={14} color={color} />}
       <Text variant={isCode ? 'codeSmall' : textVariant} color={color} style={styles.label}>
         {label}
       </Text>
-      {trailingIcon && <Icon name={trailingIcon} size={14} color={color} />}
+      {hasIcons && trailingIcon && <Icon name={trailingIcon} size={14} color={color} />}
     </Touchable>
   );
 }
@@ -56,5 +58,5 @@ const styles = StyleSheet.create({
     borderColor: colors.outline,
   },
   selectedChip: { backgroundColor: colors.text, borderColor: colors.text, zIndex: 1 },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, paddingVertical: spacing.xs, textAlign: 'center' },
 });

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '@/constants/theme';
+import { useAnnouncement } from '@/context/announcements';
 
 import { Icon } from './Icon';
 import { Caption } from './Text';
-import { useAnnouncement } from './useAnnouncement';
 
 interface HintProps {
   text: string;

@@ -1,12 +1,12 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { colors, getTintColor, spacing } from '@/constants/theme';
+import { colors, getTintColor, GUTTER, spacing } from '@/constants/theme';
+import { useAnnouncement } from '@/context/announcements';
 import type { Message } from '@/context/messages';
 
 import { Icon, type IconName } from './Icon';
 import { Caption, Text } from './Text';
-import { useAnnouncement } from './useAnnouncement';
 
 interface NoticeProps extends Message {
   icon?: IconName;
@@ -40,6 +40,10 @@ export function Notice({
 /** A failure shown in place, where the keyboard cannot hide it. Renders nothing without one. */
 export function ErrorNotice({ message }: { message: Message | undefined }): ReactElement | null {
   useAnnouncement(message?.title, message?.detail);
+  // On a small phone, the notice and the buttons below it need the keyboard's room.
+  useEffect(() => {
+    if (message !== undefined) Keyboard.dismiss();
+  }, [message]);
   if (message === undefined) return null;
   return (
     <View accessible role="alert">
@@ -49,7 +53,12 @@ export function ErrorNotice({ message }: { message: Message | undefined }): Reac
 }
 
 const styles = StyleSheet.create({
-  notice: { flexDirection: 'row', gap: spacing.sm, padding: spacing.md },
+  notice: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingHorizontal: GUTTER,
+    paddingVertical: spacing.md,
+  },
   texts: { flex: 1, gap: 2 },
   // The negative margins align the buttons' labels, rather than their touch areas, with the text.
   actions: {

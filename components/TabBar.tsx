@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { colors, RULE_WIDTH, spacing } from '@/constants/theme';
 
@@ -9,6 +9,9 @@ import { Touchable } from './Touchable';
 
 /** A label is one word, which cannot wrap; at this scale the longest still fits 320 pt. */
 const MAX_LABEL_SCALE = 1.6;
+
+/** React Native maps `tab` to no VoiceOver trait. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 /** Unlike React Navigation's tab bar, this one grows with the text size. */
 export function TabBar({
@@ -34,7 +37,7 @@ export function TabBar({
         return (
           <Touchable
             key={key}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={name}
             aria-selected={focused}
             onPress={selectTab}

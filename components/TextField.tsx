@@ -107,7 +107,7 @@ const styles = StyleSheet.create({
   labelRow: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
   input: {
     fontFamily: textStyles.body.fontFamily,
-    fontSize: 16,
+    fontSize: textStyles.codeMedium.fontSize,
     minHeight: MIN_TOUCH_SIZE,
     maxHeight: MAX_INPUT_HEIGHT,
     paddingLeft: 0,

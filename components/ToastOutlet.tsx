@@ -10,15 +10,10 @@ import { useCurrentToast, useToast, type Toast } from '@/context/ToastContext';
 import { Icon } from './Icon';
 import { Caption, Text } from './Text';
 import { TextButton } from './TextButton';
-import { useAnnouncement } from './useAnnouncement';
-
-const SHORT_DURATION_MS = 3000;
-const LONG_DURATION_MS = 7000;
 
 function ToastView({ toast: { title, detail, isError, action } }: { toast: Toast }): ReactElement {
   const { hideToast } = useToast();
   const isMotionReduced = useReducedMotion();
-  useAnnouncement(title, detail);
 
   function handleAction(): void {
     hideToast();
@@ -31,7 +26,8 @@ function ToastView({ toast: { title, detail, isError, action } }: { toast: Toast
       role="alert"
       accessibilityLiveRegion="none"
       elevation={0}
-      duration={(action ?? detail) ? LONG_DURATION_MS : SHORT_DURATION_MS}
+      // ToastProvider owns the timeout, which must outlast a change of screen.
+      duration={Infinity}
       onDismiss={hideToast}
       theme={{ animation: { scale: isMotionReduced ? 0 : 1 } }}
       wrapperStyle={styles.wrapper}
@@ -54,7 +50,7 @@ function ToastView({ toast: { title, detail, isError, action } }: { toast: Toast
 export function ToastOutlet(): ReactElement | null {
   const toast = useCurrentToast();
   const isFocused = useIsFocused();
-  // Snackbar restarts its timeout only when it mounts, hence the key.
+
   return toast && isFocused ? <ToastView key={toast.id} toast={toast} /> : null;
 }
 
@@ -75,5 +71,5 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs,
   },
-  texts: { flex: 1, paddingVertical: spacing.md },
+  texts: { flex: 1, paddingRight: spacing.sm, paddingVertical: spacing.md },
 });

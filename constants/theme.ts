@@ -91,6 +91,7 @@ export const textStyles = {
     textTransform: 'uppercase',
   },
   codeLarge: { fontFamily: fontFamilies.mono, fontSize: 22, lineHeight: 30 },
+  codeMedium: { fontFamily: fontFamilies.mono, fontSize: 16, lineHeight: 24 },
   code: { fontFamily: fontFamilies.mono, fontSize: 14, lineHeight: 20 },
   codeSmall: { fontFamily: fontFamilies.mono, fontSize: 12, lineHeight: 18 },
 } satisfies Record<string, TextStyle>;

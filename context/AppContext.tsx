@@ -1,6 +1,7 @@
 import {
   createContext,
   useContext,
+  useDeferredValue,
   useEffect,
   useState,
   useSyncExternalStore,
@@ -58,6 +59,11 @@ export function useStoreValue<T>(select: (snapshot: StoreSnapshot) => T): T {
 
 export function useEndpoints(): readonly Endpoint[] {
   return useStoreValue(({ endpoints }) => endpoints);
+}
+
+/** For screens that stay mounted behind others: their update never delays the one in front. */
+export function useDeferredEndpoints(): readonly Endpoint[] {
+  return useDeferredValue(useEndpoints());
 }
 
 export function useEndpoint(id: string | undefined): Endpoint | undefined {

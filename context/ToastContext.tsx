@@ -1,6 +1,7 @@
 import {
   createContext,
   useContext,
+  useEffect,
   useMemo,
   useRef,
   useState,
@@ -9,6 +10,10 @@ import {
 } from 'react';
 
 import type { Message } from './messages';
+import { announceText } from './announcements';
+
+const SHORT_DURATION_MS = 3000;
+const LONG_DURATION_MS = 7000;
 
 interface ToastAction {
   label: string;
@@ -16,7 +21,7 @@ interface ToastAction {
 }
 
 export interface Toast extends Message {
-  /** Differs for every toast, so that a repeated message restarts its timeout. */
+  /** Differs for every toast, so that a repeated message animates in again. */
   id: number;
   isError: boolean;
   action?: ToastAction;
@@ -45,6 +50,14 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
     }),
     [],
   );
+
+  useEffect(() => {
+    if (toast === undefined) return undefined;
+    announceText(toast.title, toast.detail);
+    const durationMs = (toast.action ?? toast.detail) ? LONG_DURATION_MS : SHORT_DURATION_MS;
+    const timeoutId = setTimeout(controls.hideToast, durationMs);
+    return () => clearTimeout(timeoutId);
+  }, [toast, controls]);
 
   return (
     <ToastControlsContext value={controls}>

@@ -18,6 +18,7 @@ import { Screen } from '@/components/Screen';
 import { useAppContext, useEndpoint } from '@/context/AppContext';
 import { useToast } from '@/context/ToastContext';
 import { useCardCommands } from '@/context/useCardCommands';
+import type { Endpoint } from '@/domain/endpoint';
 import { MAX_LENGTHS } from '@/domain/validation';
 
 import type { StackScreenProps } from '../routes';
@@ -27,7 +28,9 @@ export function CardDetailScreen({
   route,
 }: StackScreenProps<'CardDetail'>): ReactElement {
   const { id } = route.params;
-  const endpoint = useEndpoint(id);
+  // A card that is deleted from here stays on screen while the screen closes.
+  const [deletedEndpoint, setDeletedEndpoint] = useState<Endpoint>();
+  const endpoint = useEndpoint(id) ?? deletedEndpoint;
   const { actions } = useAppContext();
   const { copyReceipt } = useCardCommands();
   const { showToast } = useToast();
@@ -44,6 +47,13 @@ export function CardDetailScreen({
     showToast({ title: 'Note added to the timeline' });
   }
 
+  async function deleteCard(): Promise<void> {
+    setDeletedEndpoint(endpoint);
+    await actions.deleteEndpoints([id]);
+    showToast({ title: 'Card deleted' });
+    navigation.goBack();
+  }
+
   return (
     <Screen
       header={
@@ -58,7 +68,7 @@ export function CardDetailScreen({
             label="Edit"
             onPress={() => navigation.navigate('CardEditor', { id })}
           />
-          <CardMenu endpoint={endpoint} onDeleted={() => navigation.goBack()} />
+          <CardMenu endpoint={endpoint} onDelete={deleteCard} />
         </Header>
       }
       footer={

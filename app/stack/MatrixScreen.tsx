@@ -8,7 +8,7 @@ import { GateBar } from '@/components/matrix/GateBar';
 import { MatrixGrid } from '@/components/matrix/MatrixGrid';
 import { NoActiveCards } from '@/components/NoActiveCards';
 import { Screen } from '@/components/Screen';
-import { useEndpoints } from '@/context/AppContext';
+import { useDeferredEndpoints } from '@/context/AppContext';
 import { buildMatrix, type MatrixCell } from '@/domain/matrix';
 import { listActiveEndpoints } from '@/domain/queries';
 import { countGates } from '@/domain/summary';
@@ -16,7 +16,7 @@ import { countGates } from '@/domain/summary';
 import type { StackScreenProps } from '../routes';
 
 export function MatrixScreen({ navigation }: StackScreenProps<'Matrix'>): ReactElement {
-  const allEndpoints = useEndpoints();
+  const allEndpoints = useDeferredEndpoints();
   const [includesArchived, setIncludesArchived] = useState(false);
   const [selection, setSelection] = useState<Pick<MatrixCell, 'risk' | 'band'>>();
 

@@ -15,7 +15,7 @@ import { ListEmptyState } from '@/components/cardList/ListEmptyState';
 import { SelectionActions } from '@/components/cardList/SelectionActions';
 import { useSelection } from '@/components/cardList/useSelection';
 import { Screen } from '@/components/Screen';
-import { useEndpoints } from '@/context/AppContext';
+import { useDeferredEndpoints } from '@/context/AppContext';
 import {
   EMPTY_FILTER,
   filterEndpoints,
@@ -26,7 +26,7 @@ import {
 import type { TabScreenProps } from '../routes';
 
 export function CardListScreen({ navigation, route }: TabScreenProps<'Cards'>): ReactElement {
-  const endpoints = useEndpoints();
+  const endpoints = useDeferredEndpoints();
   const selection = useSelection();
   const requestedFilter = route.params?.filter;
   const [filter, setFilter] = useState({ ...EMPTY_FILTER, ...requestedFilter });
@@ -37,15 +37,23 @@ export function CardListScreen({ navigation, route }: TabScreenProps<'Cards'>): 
     changeFilter({ ...EMPTY_FILTER, ...requestedFilter });
   }
 
+  // Without cards the filter bar is hidden, and a leftover filter would hide the next card.
+  if (endpoints.length === 0 && filter !== EMPTY_FILTER) changeFilter(EMPTY_FILTER);
+
   // Typing paints at once, and the rows follow.
-  const listFilter = useDeferredValue(filter);
+  const searchText = useDeferredValue(filter.searchText);
+  const { states, impactLevels, gates, archived } = filter;
+  const listFilter = useMemo(
+    () => ({ searchText, states, impactLevels, gates, archived }),
+    [searchText, states, impactLevels, gates, archived],
+  );
   const sortedEndpoints = useMemo(() => sortEndpoints(endpoints), [endpoints]);
   const rows = useMemo(
     () => filterEndpoints(sortedEndpoints, listFilter),
     [sortedEndpoints, listFilter],
   );
   const selectedRows = rows.filter(({ id }) => selection.selectedIds.has(id));
-  const scopeCount = endpoints.filter(({ archived }) => archived === listFilter.archived).length;
+  const scopeCount = endpoints.filter((endpoint) => endpoint.archived === archived).length;
 
   useLayoutEffect(() => {
     navigation.setOptions({ tabBarStyle: { display: selection.isActive ? 'none' : 'flex' } });
@@ -82,7 +90,7 @@ export function CardListScreen({ navigation, route }: TabScreenProps<'Cards'>): 
           />
         ) : (
           <ListHeader
-            isArchive={listFilter.archived}
+            isArchive={archived}
             rowCount={rows.length}
             scopeCount={scopeCount}
             onStartSelecting={selection.startSelecting}
@@ -94,7 +102,7 @@ export function CardListScreen({ navigation, route }: TabScreenProps<'Cards'>): 
         selection.isActive ? (
           <SelectionActions
             endpoints={selectedRows}
-            isArchive={listFilter.archived}
+            isArchive={archived}
             onComplete={selection.stopSelecting}
           />
         ) : undefined
@@ -102,8 +110,9 @@ export function CardListScreen({ navigation, route }: TabScreenProps<'Cards'>): 
     >
       {endpoints.length > 0 && <FilterBar filter={filter} onChange={changeFilter} />}
       <CardList
+        // A new filter starts a new list: at the top, and without row animations.
+        key={JSON.stringify(listFilter)}
         rows={rows}
-        filter={listFilter}
         selectedIds={selection.isActive ? selection.selectedIds : undefined}
         onOpenCard={openCard}
         onToggleCard={selection.toggleId}

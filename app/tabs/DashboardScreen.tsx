@@ -12,7 +12,7 @@ import { SummaryTiles } from '@/components/dashboard/SummaryTiles';
 import { NoActiveCards } from '@/components/NoActiveCards';
 import { Screen } from '@/components/Screen';
 import { GUTTER, spacing } from '@/constants/theme';
-import { useEndpoints } from '@/context/AppContext';
+import { useDeferredEndpoints } from '@/context/AppContext';
 import { useCardCommands } from '@/context/useCardCommands';
 import { listActiveEndpoints, type EndpointFilter } from '@/domain/queries';
 import { getReleaseStatus, summarizeEndpoints } from '@/domain/summary';
@@ -20,7 +20,7 @@ import { getReleaseStatus, summarizeEndpoints } from '@/domain/summary';
 import type { TabScreenProps } from '../routes';
 
 export function DashboardScreen({ navigation }: TabScreenProps<'Dashboard'>): ReactElement {
-  const endpoints = useEndpoints();
+  const endpoints = useDeferredEndpoints();
   const { copyReceipt, archiveCards } = useCardCommands();
   const activeEndpoints = useMemo(() => listActiveEndpoints(endpoints), [endpoints]);
   const summary = useMemo(() => summarizeEndpoints(activeEndpoints), [activeEndpoints]);

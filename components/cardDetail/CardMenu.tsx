@@ -2,8 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { colors } from '@/constants/theme';
-import { useAppContext } from '@/context/AppContext';
-import { useToast } from '@/context/ToastContext';
 import { useAsyncAction } from '@/context/useAsyncAction';
 import { useCardCommands } from '@/context/useCardCommands';
 import type { Endpoint } from '@/domain/endpoint';
@@ -16,14 +14,12 @@ import { IconButton } from '../IconButton';
 
 interface CardMenuProps {
   endpoint: Endpoint;
-  onDeleted: () => void;
+  onDelete: () => Promise<void>;
 }
 
 /** The header button for Duplicate, Archive or Restore, and Delete. */
-export function CardMenu({ endpoint, onDeleted }: CardMenuProps): ReactElement {
-  const { actions } = useAppContext();
+export function CardMenu({ endpoint, onDelete }: CardMenuProps): ReactElement {
   const { archiveCards, unarchiveCards, duplicateCard } = useCardCommands();
-  const { showToast } = useToast();
   const { runAction } = useAsyncAction();
   const [openDialog, setOpenDialog] = useState<'menu' | 'delete'>();
   const toggleArchived = endpoint.archived ? unarchiveCards : archiveCards;
@@ -35,12 +31,6 @@ export function CardMenu({ endpoint, onDeleted }: CardMenuProps): ReactElement {
   function runCommand(command: () => Promise<boolean>): void {
     closeDialog();
     runAction(command);
-  }
-
-  async function deleteCard(): Promise<void> {
-    await actions.deleteEndpoints([endpoint.id]);
-    showToast({ title: 'Card deleted' });
-    onDeleted();
   }
 
   return (
@@ -75,7 +65,7 @@ export function CardMenu({ endpoint, onDeleted }: CardMenuProps): ReactElement {
         <DeleteDialog
           title="Delete card"
           description={`This removes ${endpoint.method} ${endpoint.route} and its timeline. It cannot be undone.`}
-          onDelete={deleteCard}
+          onDelete={onDelete}
           onClose={closeDialog}
         />
       )}

@@ -23,10 +23,12 @@ function OpenStep({ label, actionLabel, onPress }: OpenStepProps): ReactElement 
   return (
     <Touchable aria-label={`${label}, to do. ${actionLabel}`} onPress={onPress} style={styles.step}>
       <Icon name="circle" size={18} color={colors.textTertiary} />
-      <Text style={styles.stepLabel}>{label}</Text>
-      <Text variant="captionStrong" color={colors.info}>
-        {actionLabel}
-      </Text>
+      <View style={styles.stepTexts}>
+        <Text style={styles.stepLabel}>{label}</Text>
+        <Text variant="captionStrong" color={colors.info}>
+          {actionLabel}
+        </Text>
+      </View>
     </Touchable>
   );
 }
@@ -104,5 +106,13 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: GUTTER,
   },
-  stepLabel: { flex: 1 },
+  stepTexts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  stepLabel: { flexShrink: 1 },
 });

@@ -19,7 +19,7 @@ import { getShippingWarning } from '@/domain/shipping';
 import { MAX_LENGTHS } from '@/domain/validation';
 
 import { TextField, type TextFieldProps } from '../TextField';
-import { useIsCompact } from '../useIsCompact';
+import { useHasLargeText, useIsCompact } from '../layoutHooks';
 import { ChoiceGroup } from './ChoiceGroup';
 import { OwnerSuggestions } from './OwnerSuggestions';
 import { useDuplicateWarning } from './useDuplicateWarning';
@@ -53,6 +53,7 @@ export function EditorFields({
 }: EditorFieldsProps): ReactElement {
   const { values, fields, setValue } = form;
   const isCompact = useIsCompact();
+  const hasLargeText = useHasLargeText();
   const duplicateWarning = useDuplicateWarning(fields, savedEndpoint?.id);
   const isShipping = values.state === 'Shipped' && savedEndpoint?.state !== 'Shipped';
   const isFallbackMissing = evaluateGate(fields).gateReason === 'no fallback for breaking change';
@@ -96,6 +97,7 @@ export function EditorFields({
         isCode
         label={FIELD_LABELS.method}
         options={HTTP_METHODS}
+        columnCount={hasLargeText ? 3 : undefined}
         value={values.method}
         onChange={(method) => setValue('method', method)}
       />
@@ -108,7 +110,7 @@ export function EditorFields({
         onChange={(changeType) => setValue('changeType', changeType)}
       />
       <View style={styles.row}>
-        <View style={styles.owner}>
+        <View style={[styles.owner, hasLargeText && styles.fullWidth]}>
           <TextField
             {...bindField('owner')}
             {...bindNextKey('consumerCount')}
@@ -117,7 +119,7 @@ export function EditorFields({
             autoCorrect={false}
           />
         </View>
-        <View style={styles.consumerCount}>
+        <View style={[styles.consumerCount, hasLargeText && styles.fullWidth]}>
           <TextField
             {...bindField('consumerCount')}
             {...bindNextKey('compatibilityNotes')}
@@ -130,12 +132,14 @@ export function EditorFields({
       <ChoiceGroup
         label={FIELD_LABELS.risk}
         options={RISKS}
+        columnCount={hasLargeText ? 2 : undefined}
         value={values.risk}
         onChange={(risk) => setValue('risk', risk)}
       />
       <ChoiceGroup
         label={FIELD_LABELS.backwardCompatible}
         options={COMPATIBILITIES}
+        columnCount={hasLargeText ? 2 : undefined}
         value={values.backwardCompatible}
         onChange={(compatibility) => setValue('backwardCompatible', compatibility)}
       />
@@ -143,6 +147,7 @@ export function EditorFields({
         label={FIELD_LABELS.state}
         options={getSelectableStates(savedEndpoint?.state)}
         labels={STATE_LABELS}
+        columnCount={isCompact ? 2 : undefined}
         value={values.state}
         warning={isShipping ? getShippingWarning([fields]) : undefined}
         onChange={(state) => setValue('state', state)}
@@ -162,7 +167,8 @@ export function EditorFields({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.xl },
-  owner: { flex: 3 },
-  consumerCount: { flex: 2 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xl },
+  owner: { flexGrow: 3, flexBasis: 0 },
+  consumerCount: { flexGrow: 2, flexBasis: 0 },
+  fullWidth: { flexBasis: '100%' },
 });

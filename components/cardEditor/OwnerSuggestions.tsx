@@ -2,7 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { GUTTER, spacing } from '@/constants/theme';
-import { useEndpoints } from '@/context/AppContext';
+import { useEndpoints, useStoreValue } from '@/context/AppContext';
 import { listOwners, suggestOwners } from '@/domain/queries';
 
 import { Chip } from '../Chip';
@@ -16,7 +16,12 @@ interface OwnerSuggestionsProps {
 
 export function OwnerSuggestions({ text, onSelect }: OwnerSuggestionsProps): ReactElement | null {
   const endpoints = useEndpoints();
-  const owners = useMemo(() => listOwners(endpoints), [endpoints]);
+  const defaultOwner = useStoreValue(({ settings }) => settings.defaultOwner);
+  // The default owner counts as in use; otherwise its prefilled text would filter out the others.
+  const owners = useMemo(
+    () => [...new Set([...listOwners(endpoints), defaultOwner])].filter((owner) => owner !== ''),
+    [endpoints, defaultOwner],
+  );
   const suggestions = suggestOwners(owners, text).slice(0, MAX_SUGGESTION_COUNT);
   if (suggestions.length === 0) return null;
   return (

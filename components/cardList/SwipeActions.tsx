@@ -23,6 +23,7 @@ export interface RowAction {
 interface SwipeActionsProps {
   leftSwipeAction: RowAction;
   rightSwipeAction: RowAction;
+  onSwipeStart: () => void;
   children: ReactNode;
 }
 
@@ -38,6 +39,7 @@ function ActionPanel({ action }: { action: RowAction }): ReactElement {
 export function SwipeActions({
   leftSwipeAction,
   rightSwipeAction,
+  onSwipeStart,
   children,
 }: SwipeActionsProps): ReactElement {
   const swipeableRef = useRef<SwipeableMethods>(null);
@@ -55,6 +57,7 @@ export function SwipeActions({
       overshootFriction={8}
       renderLeftActions={() => <ActionPanel action={rightSwipeAction} />}
       renderRightActions={() => <ActionPanel action={leftSwipeAction} />}
+      onSwipeableOpenStartDrag={onSwipeStart}
       onSwipeableWillOpen={(direction) => void performAction(direction)}
       containerStyle={styles.container}
     >

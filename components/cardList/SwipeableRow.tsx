@@ -15,6 +15,7 @@ interface SwipeableRowProps {
   commands: CardCommands;
   onPress: () => void;
   onLongPress: () => void;
+  onSwipeStart: () => void;
 }
 
 export function SwipeableRow({
@@ -22,6 +23,7 @@ export function SwipeableRow({
   commands,
   onPress,
   onLongPress,
+  onSwipeStart,
 }: SwipeableRowProps): ReactElement {
   const toggleArchived = endpoint.archived ? commands.unarchiveCards : commands.archiveCards;
   const archiveAction: RowAction = {
@@ -43,7 +45,11 @@ export function SwipeableRow({
   // A swipe cancels RectButton's press, but not Pressable's on iOS. RectButton does not forward
   // accessibility actions, so its child is what screen readers focus.
   return (
-    <SwipeActions leftSwipeAction={archiveAction} rightSwipeAction={duplicateAction}>
+    <SwipeActions
+      leftSwipeAction={archiveAction}
+      rightSwipeAction={duplicateAction}
+      onSwipeStart={onSwipeStart}
+    >
       <RectButton
         importantForAccessibility="no"
         onPress={onPress}
@@ -57,9 +63,10 @@ export function SwipeableRow({
           role="link"
           aria-label={describeCard(endpoint)}
           accessibilityActions={[
-            { name: 'activate' },
+            { name: 'activate', label: 'Open' },
             ...swipeActions.map(({ label }) => ({ name: label, label })),
           ]}
+          onAccessibilityTap={onPress}
           onAccessibilityAction={({ nativeEvent }) =>
             performAccessibilityAction(nativeEvent.actionName)
           }

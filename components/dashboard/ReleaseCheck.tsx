@@ -5,9 +5,10 @@ import { releaseStatusColors, spacing } from '@/constants/theme';
 import { RELEASE_STATUS_LABELS } from '@/domain/labels';
 import type { EndpointSummary, ReleaseStatus } from '@/domain/summary';
 
+import { joinPhrases } from '../joinPhrases';
 import { Section } from '../Section';
 import { Caption, Label, Text } from '../Text';
-import { useIsCompact } from '../useIsCompact';
+import { useIsCompact } from '../layoutHooks';
 import { GateRing } from './GateRing';
 
 const MIN_TEXT_WIDTH = 160;
@@ -30,10 +31,10 @@ function formatCounts({ gateCounts, editedAfterApprovalCount }: EndpointSummary)
           [Ready, 'ready'],
           [Released, 'released'],
         ];
-  return [...gateEntries, [editedAfterApprovalCount, 'edited after approval'] as const]
+  const phrases = [...gateEntries, [editedAfterApprovalCount, 'edited after approval'] as const]
     .filter(([count]) => count > 0)
-    .map(([count, text]) => `${count} ${text}`)
-    .join(' · ');
+    .map(([count, text]) => `${count} ${text}`);
+  return joinPhrases(phrases);
 }
 
 export function ReleaseCheck({ status, summary }: ReleaseCheckProps): ReactElement {

@@ -83,6 +83,7 @@ export function SummaryTiles({ summary, onOpenList }: SummaryTilesProps): ReactE
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
+    justifyContent: 'space-between',
     paddingHorizontal: GUTTER,
     paddingTop: spacing.md,
     paddingBottom: spacing.sm,

@@ -1,16 +1,17 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { Modal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, GUTTER, RULE_WIDTH, spacing } from '@/constants/theme';
+import { useAnnouncement } from '@/context/announcements';
 import type { Message } from '@/context/messages';
 
 import { ButtonRow, type ButtonProps } from '../Button';
 import { Icon } from '../Icon';
 import { ErrorNotice } from '../Notice';
 import { Caption, Text } from '../Text';
-import { useAnnouncement } from '../useAnnouncement';
+import { DoubleTapBlocker } from './DoubleTapBlocker';
 
 export interface DialogProps {
   title: string;
@@ -23,6 +24,11 @@ export interface DialogProps {
   children?: ReactNode;
 }
 
+interface DialogFrameProps extends DialogProps {
+  /** Keeps the end of the content, where the field is, in view as the keyboard opens. */
+  endsWithTextField?: boolean;
+}
+
 /** The dialog itself, without a portal. Its buttons stay above the keyboard; the rest scrolls. */
 export function DialogFrame({
   title,
@@ -31,8 +37,10 @@ export function DialogFrame({
   errorMessage,
   buttons,
   onDismiss,
+  endsWithTextField = false,
   children,
-}: DialogProps): ReactElement {
+}: DialogFrameProps): ReactElement {
+  const scrollViewRef = useRef<ScrollView>(null);
   const insets = useSafeAreaInsets();
   const [availableHeight, setAvailableHeight] = useState<number>();
   const maxHeight = availableHeight && availableHeight - insets.top - insets.bottom - spacing.lg;
@@ -53,6 +61,12 @@ export function DialogFrame({
         >
           <View role="dialog" aria-label={title} aria-modal style={[styles.panel, { maxHeight }]}>
             <ScrollView
+              ref={scrollViewRef}
+              onLayout={
+                endsWithTextField
+                  ? () => scrollViewRef.current?.scrollToEnd({ animated: false })
+                  : undefined
+              }
               keyboardShouldPersistTaps="handled"
               alwaysBounceVertical={false}
               contentContainerStyle={styles.body}
@@ -72,6 +86,7 @@ export function DialogFrame({
             </View>
           </View>
         </Modal>
+        <DoubleTapBlocker key={title} />
       </View>
     </KeyboardAvoidingView>
   );

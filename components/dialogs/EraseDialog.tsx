@@ -35,6 +35,7 @@ function EraseForm({ consequence, onClose }: EraseDialogProps): ReactElement {
   return (
     <DialogFrame
       isDestructive
+      endsWithTextField
       title="Erase all data"
       description={`${consequence} It cannot be undone.`}
       errorMessage={errorMessage}

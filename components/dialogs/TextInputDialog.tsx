@@ -59,6 +59,7 @@ function TextInputForm({
   }
   return (
     <DialogFrame
+      endsWithTextField
       title={title}
       description={description}
       errorMessage={errorMessage}

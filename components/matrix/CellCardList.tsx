@@ -47,7 +47,7 @@ export function CellCardList({ cell, onOpenCard, children }: CellCardListProps):
           onPress={() => onOpenCard(item.id)}
           style={cardRowStyle}
         >
-          <CardSummary endpoint={item} />
+          <CardSummary marksArchived endpoint={item} />
         </Touchable>
       )}
       ListHeaderComponent={

@@ -25,7 +25,13 @@ export function Legend({
 }
 
 const styles = StyleSheet.create({
-  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, rowGap: spacing.xs },
-  entry: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs + 2 },
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  entry: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs + 1 },
   swatch: { width: 8, height: 8 },
 });

@@ -5,6 +5,7 @@ import { GUTTER, impactColors, spacing } from '@/constants/theme';
 import { CONSUMER_BANDS, IMPACT_LEVELS } from '@/domain/impact';
 import type { MatrixCell, MatrixRow } from '@/domain/matrix';
 
+import { useHasLargeText, useIsCompact } from '../layoutHooks';
 import { Caption, Label } from '../Text';
 import { Legend } from './Legend';
 import { MatrixCellButton } from './MatrixCellButton';
@@ -22,14 +23,18 @@ interface MatrixGridProps {
 }
 
 export function MatrixGrid({ rows, selectedCell, onSelectCell }: MatrixGridProps): ReactElement {
-  const rowLabelWidth = ROW_LABEL_WIDTH * useWindowDimensions().fontScale;
+  const { fontScale } = useWindowDimensions();
+  const isCompact = useIsCompact();
+  // With large text, each risk goes above its row, so that the cells keep their width.
+  const hasLabelColumn = !useHasLargeText();
+  const labelWidth = hasLabelColumn ? ROW_LABEL_WIDTH * fontScale : 0;
   return (
     <View style={styles.grid}>
       {/* Screen readers skip the axes, because each cell's name includes its risk and band. */}
       <View aria-hidden style={styles.columnHeadings}>
-        <Label style={[styles.centeredText, { marginLeft: rowLabelWidth }]}>Consumers</Label>
+        <Label style={[styles.centeredText, { marginLeft: labelWidth }]}>Consumers</Label>
         <View style={styles.row}>
-          <Label style={{ width: rowLabelWidth }}>Risk</Label>
+          {hasLabelColumn && <Label style={{ width: labelWidth }}>Risk</Label>}
           {CONSUMER_BANDS.map(({ label }) => (
             <Caption key={label} style={[styles.centeredText, styles.column]}>
               {label}
@@ -39,8 +44,11 @@ export function MatrixGrid({ rows, selectedCell, onSelectCell }: MatrixGridProps
       </View>
       {rows.map(({ risk, cells }) => (
         <View key={risk} style={styles.row}>
-          <Caption aria-hidden style={{ width: rowLabelWidth }}>
-            {risk}
+          <Caption
+            aria-hidden
+            style={hasLabelColumn ? { width: labelWidth } : styles.labelAboveRow}
+          >
+            {hasLabelColumn ? risk : `${risk} risk`}
           </Caption>
           {cells.map((cell) => (
             <MatrixCellButton
@@ -52,7 +60,7 @@ export function MatrixGrid({ rows, selectedCell, onSelectCell }: MatrixGridProps
           ))}
         </View>
       ))}
-      <View style={styles.legend}>
+      <View style={[styles.legend, { marginLeft: isCompact ? 0 : labelWidth }]}>
         <Legend entries={LEGEND_ENTRIES} />
       </View>
     </View>
@@ -62,8 +70,9 @@ export function MatrixGrid({ rows, selectedCell, onSelectCell }: MatrixGridProps
 const styles = StyleSheet.create({
   grid: { paddingHorizontal: GUTTER, paddingTop: spacing.md },
   columnHeadings: { gap: spacing.xs, marginBottom: spacing.xs },
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  labelAboveRow: { width: '100%', marginTop: spacing.xs },
   column: { flex: 1 },
   centeredText: { textAlign: 'center' },
-  legend: { alignItems: 'flex-end', marginTop: spacing.md },
+  legend: { marginTop: spacing.md, paddingHorizontal: 2 },
 });

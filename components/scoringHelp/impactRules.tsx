@@ -8,6 +8,7 @@ import { STATE_LABELS } from '@/domain/labels';
 import { formatPoints } from '@/domain/numbers';
 
 import { ImpactChip } from '../ImpactChip';
+import { useHasLargeText } from '../layoutHooks';
 import { Section } from '../Section';
 import { Caption, Text } from '../Text';
 import { RuleRow } from './RuleRow';
@@ -18,6 +19,7 @@ interface PointsTableProps {
 }
 
 function PointsTable({ title, entries }: PointsTableProps): ReactElement {
+  const minWidth = useHasLargeText() ? '48%' : '24%';
   return (
     <View style={styles.table}>
       <Text variant="bodyStrong">{title}</Text>
@@ -28,7 +30,7 @@ function PointsTable({ title, entries }: PointsTableProps): ReactElement {
             accessible
             role="img"
             aria-label={`${title} ${label}: ${formatPoints(points)}`}
-            style={styles.cell}
+            style={[styles.cell, { minWidth }]}
           >
             <Text variant="figure">{formatPoints(points)}</Text>
             <Text variant="small" color={colors.textSecondary}>
@@ -90,7 +92,7 @@ const styles = StyleSheet.create({
   cells: { flexDirection: 'row', flexWrap: 'wrap', gap: RULE_WIDTH * 2 },
   cell: {
     flexGrow: 1,
-    minWidth: '24%',
+    flexBasis: 0,
     alignItems: 'center',
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.sm + 2,

@@ -62,7 +62,7 @@ export function RestoreDialog({ backup, plan, onClose }: RestoreDialogProps): Re
     return (
       <MessageDialog
         title="Could not restore"
-        description={`Routebrief’s storage has no room for ${addedCards} more. Delete cards that you no longer need, then try again. Nothing was changed.`}
+        description={`Routebrief’s storage has no room for the ${addedCards} that this backup adds. Delete cards that you no longer need, then try again. Nothing was changed.`}
         onClose={onClose}
       />
     );

@@ -44,7 +44,7 @@
       // `?production` loads the minified bundle, for timings.
       const isProduction = new URLSearchParams(location.search).has('production');
       const script = document.createElement('script');
-      script.src = `/dev/index.bundle?platform=web&dev=${!isProduction}&minify=${isProduction}`;
+      script.src = `/dev/index.bundle?platform=web&dev=${!isProduction}&minify=${isProduction}&transform.reactCompiler=true`;
       document.body.append(script);
     </script>
   </body>

@@ -11,6 +11,7 @@ import {
   pressButton,
   renderApp,
   renderSettings,
+  TAB_ROLE,
 } from './harness';
 
 const CONTROL_ROLES = ['button', 'checkbox', 'link', 'radio', 'searchbox', 'switch', 'tab'];
@@ -89,7 +90,7 @@ test.each([
 
 describe('states', () => {
   test.each([
-    ['tab', 'Cards', 'selected', []],
+    [TAB_ROLE, 'Cards', 'selected', []],
     ['checkbox', 'Archived', 'checked', ['Cards']],
     ['checkbox', 'Draft', 'checked', ['Cards', /^State filter/]],
     ['radio', /^All cards/, 'checked', ['Export CSV']],

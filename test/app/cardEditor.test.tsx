@@ -340,6 +340,12 @@ describe('input aids', () => {
     expect(screen.getByLabelText('Owner')).toHaveDisplayValue('Payments');
   });
 
+  test('owners in use are offered while the field holds a default owner that no card has', async () => {
+    await renderNewCardEditor([buildEndpoint({ owner: 'Payments' })]);
+
+    expect(listLabels('button', { name: /^Use owner/ })).toEqual(['Use owner Payments']);
+  });
+
   test.each([
     ['Route', 'Owner'],
     ['Owner', 'Consumers'],

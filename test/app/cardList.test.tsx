@@ -15,6 +15,7 @@ import {
   readStoredEndpoints,
   renderCardList,
   swipeRow,
+  TAB_ROLE,
 } from './harness';
 
 const orders = buildEndpoint({ route: '/orders', risk: 'Critical', consumerCount: 30 });
@@ -342,11 +343,15 @@ describe('selection', () => {
     async (name) => {
       await renderCardList([orders]);
       await selectAllRows();
-      expect(listLabels('tab')).toEqual([]);
+      expect(listLabels(TAB_ROLE, { name: /^(Dashboard|Cards|Settings)$/ })).toEqual([]);
 
       await pressButton(name);
 
-      expect(listLabels('tab')).toEqual(['Dashboard', 'Cards', 'Settings']);
+      expect(listLabels(TAB_ROLE, { name: /^(Dashboard|Cards|Settings)$/ })).toEqual([
+        'Dashboard',
+        'Cards',
+        'Settings',
+      ]);
     },
   );
 });

@@ -16,6 +16,8 @@ import { App } from '@/app/App';
 import { buildStoredValues } from '../builders';
 import { createFakeServices } from '../fakes/fakeServices';
 
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 const ROW_WIDTH = 390;
 const SWIPE_PANEL_WIDTH = 96;
 const SWIPE_DISTANCE = 150;
@@ -179,7 +181,7 @@ export async function swipeRow(route, direction) {
 // Sequences of inputs.
 
 export function openTab(name) {
-  return pressControl('tab', name);
+  return pressControl(TAB_ROLE, name);
 }
 
 export async function openCard(route) {

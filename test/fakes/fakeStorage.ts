@@ -12,8 +12,9 @@ export interface FakeStorage extends KeyValueStorage {
   rejectsWrites: boolean;
 }
 
-function countBytes(value: string): number {
-  return new TextEncoder().encode(value).length;
+/** Encodes only when it must, since the preview's timings include this fake. */
+function exceedsByteCount(value: string, maxByteCount: number): boolean {
+  return value.length * 3 > maxByteCount && new TextEncoder().encode(value).length > maxByteCount;
 }
 
 /** In-memory AsyncStorage with Android's size limits. */
@@ -27,7 +28,7 @@ export function createFakeStorage(initialValues: Record<string, string> = {}): F
     async getItem(key) {
       if (storage.rejectsReads) throw new Error(`getItem("${key}") failed: rejectsReads is set.`);
       const value = storage.values.get(key) ?? null;
-      if (value !== null && countBytes(value) > MAX_READABLE_BYTE_COUNT) {
+      if (value !== null && exceedsByteCount(value, MAX_READABLE_BYTE_COUNT)) {
         throw new Error('Row too big to fit into CursorWindow');
       }
       return value;
@@ -36,7 +37,7 @@ export function createFakeStorage(initialValues: Record<string, string> = {}): F
     async setItem(key, value) {
       if (storage.rejectsWrites) throw new Error(`setItem("${key}") failed: rejectsWrites is set.`);
       const nextValues = [...new Map(storage.values).set(key, value).values()];
-      if (countBytes(nextValues.join('')) > MAX_DATABASE_BYTE_COUNT) {
+      if (exceedsByteCount(nextValues.join(''), MAX_DATABASE_BYTE_COUNT)) {
         throw new Error('database or disk is full (code 13 SQLITE_FULL)');
       }
       storage.values.set(key, value);
