@@ -25,14 +25,17 @@ export async function withPreview<T>(
   task: (browser: Browser, previewUrl: string) => Promise<T>,
 ): Promise<T> {
   const browser = await chromium.launch({ executablePath: findChromium() });
+  // `--no-dev` gives the production transforms, but only if no development ones are cached.
   const server = spawn(
     process.execPath,
-    ['--import', 'tsx', path.join(__dirname, 'startDevServer.ts')],
+    ['--import', 'tsx', path.join(__dirname, 'startDevServer.ts'), '--no-dev', '--clear'],
     {
       env: {
         ...process.env,
         PORT: String(PORT),
         CI: '1',
+        // With `--no-dev`, Expo does not read .env.development.
+        EXPO_PUBLIC_FOLDER: 'dev/public',
         EXPO_NO_TELEMETRY: '1',
         EXPO_UNSTABLE_HEADLESS: '1',
       },

@@ -1,7 +1,7 @@
 import { NOTE_FIELDS, type Endpoint } from '@/domain/endpoint';
 import { MAX_CONSUMER_COUNT } from '@/domain/endpointForm';
 import type { Settings } from '@/domain/settings';
-import { takeCodePoints } from '@/domain/text';
+
 import { MAX_LENGTHS } from '@/domain/validation';
 
 import {
@@ -14,7 +14,7 @@ import {
 } from './cardHistory';
 
 function repeatToLength(text: string, length: number): string {
-  return `${takeCodePoints(text.repeat(length), length - 1)}.`;
+  return `${[...text.repeat(length)].slice(0, length - 1).join('')}.`;
 }
 
 const LONG_NOTE = repeatToLength(

@@ -2,6 +2,17 @@ import { BackHandler } from 'react-native';
 
 type BackListener = () => boolean | null | undefined;
 
+const CLOSE_CONTROL_SELECTOR =
+  '[aria-label="Close dialog"], [aria-label="Back"], [aria-label="Cancel"]';
+
+/** Paper and React Navigation do not listen to `BackHandler` in a browser. */
+function clickTopmostCloseControl(): void {
+  [...document.querySelectorAll<HTMLElement>(CLOSE_CONTROL_SELECTOR)]
+    .filter((element) => element.checkVisibility() && !element.closest('[role="dialog"]'))
+    .at(-1)
+    ?.click();
+}
+
 /** Escape stands in for Android back, which reaches the most recent listener first. */
 function emulateBackKey(): void {
   const listeners = new Set<BackListener>();
@@ -10,7 +21,9 @@ function emulateBackKey(): void {
     return { remove: () => listeners.delete(listener as BackListener) };
   };
   document.addEventListener('keyup', ({ key }) => {
-    if (key === 'Escape') [...listeners].reverse().some((listener) => listener());
+    if (key !== 'Escape') return;
+    const isHandled = [...listeners].reverse().some((listener) => listener());
+    if (!isHandled) clickTopmostCloseControl();
   });
 }
 

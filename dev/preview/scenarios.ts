@@ -24,8 +24,12 @@ function loadSampleGates(...gates: Gate[]): Partial<DeviceServices> {
   );
 }
 
+function throwFault(): never {
+  throw new Error('Fault injected by the preview scenario.');
+}
+
 function rejectCall(): Promise<never> {
-  return Promise.reject(new Error('Fault injected by the preview scenario.'));
+  return new Promise(throwFault);
 }
 
 const SCENARIOS: Record<string, Scenario> = {
@@ -61,7 +65,7 @@ const SCENARIOS: Record<string, Scenario> = {
   }),
   'share-error': ({ sharing }) => ({ sharing: { ...sharing, shareFile: rejectCall } }),
   // Card detail and Export read the clock while they render.
-  'render-error': () => ({ getCurrentTime: () => new Date(Number.NaN) }),
+  'render-error': () => ({ getCurrentTime: throwFault }),
 };
 
 /** Every scenario starts from the sample release in memory, so what was persisted is untouched. */

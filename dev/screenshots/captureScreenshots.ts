@@ -55,8 +55,6 @@ async function captureScene(
   await page.evaluate(() => document.fonts.ready);
   for (const step of scene.steps) await step(page);
 
-  // A phone has no hover state.
-  await page.addStyleTag({ content: '* { pointer-events: none !important; }' });
   await page.waitForTimeout(SETTLE_DELAY_MS);
   await page.screenshot({ path: `${basePath}.png` });
 
@@ -77,6 +75,7 @@ async function captureDevice(
 ): Promise<void> {
   const context = await browser.newContext({
     deviceScaleFactor: 2,
+    hasTouch: true,
     permissions: ['clipboard-write'],
   });
   const page = await context.newPage();

@@ -5,7 +5,7 @@ export type Step = (page: Page) => Promise<unknown>;
 type Role = Parameters<Page['getByRole']>[0];
 
 export function tap(name: string | RegExp, role: Role = 'button'): Step {
-  return (page) => page.getByRole(role, { name, exact: true }).first().click();
+  return (page) => page.getByRole(role, { name, exact: true }).first().tap();
 }
 
 export function openTab(name: string): Step {
@@ -16,7 +16,7 @@ export function openTab(name: string): Step {
 export function openCard(index: number): Step {
   return async (page) => {
     await openTab('Cards')(page);
-    await page.getByRole('link').nth(index).click();
+    await page.getByRole('link').nth(index).tap();
   };
 }
 
