@@ -2,7 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { TextField } from '@/domain/endpointForm';
+import type { TextFieldName } from '@/domain/endpointForm';
 import type { EndpointFilter } from '@/domain/queries';
 
 // Parameters hold ids and filters, never records. React Navigation requires type aliases here.
@@ -17,7 +17,7 @@ export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   CardDetail: { id: string };
   /** Without `id`, the editor creates a card. */
-  CardEditor: { id: string; focusField?: TextField } | undefined;
+  CardEditor: { id: string; focusField?: TextFieldName } | undefined;
   Matrix: undefined;
   Export: undefined;
   ScoringHelp: undefined;

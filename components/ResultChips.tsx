@@ -9,6 +9,7 @@ import { GATE_LABELS } from '@/domain/labels';
 
 import { GateChip } from './GateChip';
 import { ImpactChip } from './ImpactChip';
+import { useHasLargeText } from './layoutHooks';
 
 /** What `ResultChips` shows, as text for screen readers. */
 export function describeResult(fields: EndpointFields): string {
@@ -17,8 +18,10 @@ export function describeResult(fields: EndpointFields): string {
 
 /** The impact level and gate of a card. */
 export function ResultChips({ fields }: { fields: EndpointFields }): ReactElement {
+  // At some Android densities, rounding makes Yoga wrap a row that is sized by its own content.
+  const flexWrap = useHasLargeText() ? 'wrap' : 'nowrap';
   return (
-    <View style={styles.chips}>
+    <View style={[styles.chips, { flexWrap }]}>
       <ImpactChip level={calculateImpact(fields).impactLevel} />
       <GateChip gate={evaluateGate(fields).gate} />
     </View>
@@ -29,7 +32,6 @@ const styles = StyleSheet.create({
   chips: {
     maxWidth: '100%',
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.md,
     rowGap: spacing.xs,

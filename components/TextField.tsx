@@ -21,8 +21,8 @@ const MAX_INPUT_HEIGHT = 160;
 
 export interface TextFieldHandle {
   focus: () => void;
-  /** Reports the distance from the top of `ancestor` to the top of the label. */
-  measureTop: (ancestor: View, onMeasure: (top: number) => void) => void;
+  /** Measures the field, with its label and message, relative to `ancestor`. */
+  measureLayout: (ancestor: View, onMeasure: (top: number, height: number) => void) => void;
 }
 
 export interface TextFieldProps extends Omit<
@@ -69,8 +69,10 @@ export function TextField({
 
   useImperativeHandle(ref, () => ({
     focus: () => inputRef.current?.focus(),
-    measureTop: (ancestor, onMeasure) =>
-      containerRef.current?.measureLayout(ancestor, (_left, top) => onMeasure(top)),
+    measureLayout: (ancestor, onMeasure) =>
+      containerRef.current?.measureLayout(ancestor, (_left, top, _width, height) =>
+        onMeasure(top, height),
+      ),
   }));
 
   const message = error ?? warning;
@@ -90,6 +92,8 @@ export function TextField({
         accessibilityHint={message}
         error={error !== undefined}
         keyboardAppearance="dark"
+        // Zero removes Paper's limit of 150%.
+        maxFontSizeMultiplier={0}
         underlineColor={colors.outline}
         underlineStyle={styles.underline}
         contentStyle={[styles.input, isCode && styles.codeInput]}

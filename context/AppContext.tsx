@@ -12,6 +12,7 @@ import {
 import type { Endpoint } from '@/domain/endpoint';
 import { deleteExportFiles } from '@/services/csvExport';
 import type { DeviceServices } from '@/services/types';
+import { getUsagePercent } from '@/storage/capacity';
 import { createEndpointActions, type EndpointActions } from '@/storage/endpointActions';
 import { createStore, type Store, type StoreSnapshot } from '@/storage/store';
 
@@ -68,4 +69,8 @@ export function useDeferredEndpoints(): readonly Endpoint[] {
 
 export function useEndpoint(id: string | undefined): Endpoint | undefined {
   return useStoreValue(({ endpoints }) => endpoints.find((endpoint) => endpoint.id === id));
+}
+
+export function useUsagePercent(): number {
+  return useStoreValue(({ endpointsByteCount }) => getUsagePercent(endpointsByteCount));
 }

@@ -9,11 +9,13 @@ export interface Message {
 export const STORAGE_REMEDY =
   'Save a backup in Settings, then delete cards that you no longer need.';
 
+export const WRITE_REMEDY = 'Check that the phone has free space, then try again.';
+
 export function describeSaveError(error: unknown): Message {
   const title = 'Could not save; your edits are kept';
   return error instanceof StorageFullError
     ? { title, detail: `Routebrief’s storage is full. ${STORAGE_REMEDY}` }
-    : { title, detail: 'Check that the phone has free space, then try again.' };
+    : { title, detail: WRITE_REMEDY };
 }
 
 export function describeDeleteError(): Message {

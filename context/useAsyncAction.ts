@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { describeSaveError, type Message } from './messages';
 
@@ -17,6 +17,12 @@ export function useAsyncAction(
   const isPendingRef = useRef(false);
   const [isPending, setIsPending] = useState(false);
   const [errorMessage, setErrorMessage] = useState<Message>();
+  const [completedCount, setCompletedCount] = useState(0);
+
+  // Released only once the result has rendered; until then, a tap would act on the old props.
+  useEffect(() => {
+    isPendingRef.current = false;
+  }, [completedCount]);
 
   function runAction(action: () => Promise<unknown>): void {
     if (isPendingRef.current) return;
@@ -26,8 +32,8 @@ export function useAsyncAction(
     void action()
       .catch((error: unknown) => setErrorMessage(describeError(error)))
       .finally(() => {
-        isPendingRef.current = false;
         setIsPending(false);
+        setCompletedCount((count) => count + 1);
       });
   }
 

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
 
 import type { Endpoint } from '@/domain/endpoint';
 import { formatCount } from '@/domain/numbers';
@@ -27,67 +26,65 @@ export function useCardCommands(): CardCommands {
   const { showToast, showErrorToast } = useToast();
   const navigation = useNavigation();
 
-  return useMemo(() => {
-    async function reportSaveError(write: () => Promise<void>): Promise<boolean> {
-      try {
-        await write();
-        return true;
-      } catch (error) {
-        showErrorToast(describeSaveError(error));
-        return false;
-      }
+  async function runWrite(write: () => Promise<void>): Promise<boolean> {
+    try {
+      await write();
+      return true;
+    } catch (error) {
+      showErrorToast(describeSaveError(error));
+      return false;
     }
+  }
 
-    async function copyReceipt(
-      endpoints: readonly Endpoint[],
-      releaseStatus?: ReleaseStatus,
-    ): Promise<boolean> {
-      const { receiptHeader } = store.getSnapshot().settings;
-      const receipt = formatReceipt(endpoints, {
-        receiptHeader,
-        generatedAt: services.getCurrentTime(),
-        releaseStatus,
+  async function copyReceipt(
+    endpoints: readonly Endpoint[],
+    releaseStatus?: ReleaseStatus,
+  ): Promise<boolean> {
+    const { receiptHeader } = store.getSnapshot().settings;
+    const receipt = formatReceipt(endpoints, {
+      receiptHeader,
+      generatedAt: services.getCurrentTime(),
+      releaseStatus,
+    });
+    try {
+      await services.clipboard.copyText(receipt);
+      showToast({ title: 'Receipt copied' });
+      return true;
+    } catch {
+      showErrorToast({
+        title: 'Could not copy the receipt',
+        detail: 'It may be too long for the clipboard. Export a CSV instead.',
       });
-      try {
-        await services.clipboard.copyText(receipt);
-        showToast({ title: 'Receipt copied' });
-        return true;
-      } catch {
-        showErrorToast({
-          title: 'Could not copy the receipt',
-          detail: 'It may be too long for the clipboard. Export a CSV instead.',
-        });
-        return false;
-      }
+      return false;
     }
+  }
 
-    function archiveCards(endpoints: readonly Endpoint[]): Promise<boolean> {
-      return reportSaveError(async () => {
-        await actions.archiveEndpoints(endpoints.map(({ id }) => id));
-        showToast(
-          { title: `${describeCards(endpoints)} archived` },
-          { label: 'Undo', onPress: () => void unarchiveCards(endpoints) },
-        );
-      });
-    }
+  function unarchiveCards(endpoints: readonly Endpoint[]): Promise<boolean> {
+    return runWrite(async () => {
+      await actions.unarchiveEndpoints(endpoints.map(({ id }) => id));
+      showToast({ title: `${describeCards(endpoints)} restored` });
+    });
+  }
 
-    function unarchiveCards(endpoints: readonly Endpoint[]): Promise<boolean> {
-      return reportSaveError(async () => {
-        await actions.unarchiveEndpoints(endpoints.map(({ id }) => id));
-        showToast({ title: `${describeCards(endpoints)} restored` });
-      });
-    }
+  function archiveCards(endpoints: readonly Endpoint[]): Promise<boolean> {
+    return runWrite(async () => {
+      await actions.archiveEndpoints(endpoints.map(({ id }) => id));
+      showToast(
+        { title: `${describeCards(endpoints)} archived` },
+        { label: 'Undo', onPress: () => void unarchiveCards(endpoints) },
+      );
+    });
+  }
 
-    function duplicateCard(endpoint: Endpoint): Promise<boolean> {
-      return reportSaveError(async () => {
-        const id = await actions.duplicateEndpoint(endpoint);
-        showToast(
-          { title: 'Card duplicated' },
-          { label: 'Edit', onPress: () => navigation.navigate('CardEditor', { id }) },
-        );
-      });
-    }
+  function duplicateCard(endpoint: Endpoint): Promise<boolean> {
+    return runWrite(async () => {
+      const id = await actions.duplicateEndpoint(endpoint);
+      showToast(
+        { title: 'Card duplicated' },
+        { label: 'Edit', onPress: () => navigation.navigate('CardEditor', { id }) },
+      );
+    });
+  }
 
-    return { copyReceipt, archiveCards, unarchiveCards, duplicateCard };
-  }, [services, store, actions, navigation, showToast, showErrorToast]);
+  return { copyReceipt, archiveCards, unarchiveCards, duplicateCard };
 }

@@ -9,7 +9,7 @@ export interface EndpointForm extends Omit<EndpointFields, 'consumerCount'> {
   consumerCount: string;
 }
 
-export type TextField = 'route' | 'owner' | 'consumerCount' | NoteField;
+export type TextFieldName = 'route' | 'owner' | 'consumerCount' | NoteField;
 
 const DIGITS_WITH_OPTIONAL_SEPARATORS = /^(?:\d+|[1-9]\d{0,2}(?:[,\s]\d{3})+)$/;
 

@@ -58,14 +58,12 @@ export const SETTING_LABELS: Record<SettingName, string> = {
   receiptHeader: 'Receipt header',
 };
 
-/** What moves a card forward, by the reason for its gate. */
-export const NEXT_STEP_LABELS: Record<GateReason, string> = {
+/** What moves a card forward, by the reason for its gate. A cleared card has no entry. */
+export const NEXT_STEP_LABELS: Partial<Record<GateReason, string>> = {
   'rolled back': 'Move back to Draft',
   'no fallback for breaking change': 'Add a fallback plan',
   'no validation proof': 'Add validation proof',
   'awaiting approval': 'Get approval',
-  'approved with proof': 'Ship it',
-  shipped: 'Archive it',
 };
 
 export function formatGateResult({ gate, gateReason }: GateResult): string {

@@ -4,7 +4,7 @@ import {
   parseConsumerCount,
   parseEndpointForm,
   type EndpointForm,
-  type TextField,
+  type TextFieldName,
 } from './endpointForm';
 import { FIELD_LABELS } from './labels';
 import { formatInteger } from './numbers';
@@ -14,7 +14,7 @@ import { countCodePoints, hasLineBreak } from './text';
 export const MAX_LENGTHS = { route: 200, owner: 60, note: 2000, receiptHeader: 80 } as const;
 
 /** Messages by field, in the order of the editor's fields. Empty when the form is valid. */
-export type FormErrors = Partial<Record<TextField, string>>;
+export type FormErrors = Partial<Record<TextFieldName, string>>;
 
 export function validateLength(label: string, text: string, maxLength: number): string | undefined {
   if (countCodePoints(text) <= maxLength) return undefined;

@@ -90,13 +90,13 @@ export function deserializeBackup(bytes: Uint8Array): Backup {
   }
   const { settings, isValid } = validateSettings(file.settings);
   if (!isValid) throw createDamageError('its settings are not valid');
-  assertLength('default owner', settings.defaultOwner, MAX_LENGTHS.owner);
-  assertLength('receipt header', settings.receiptHeader, MAX_LENGTHS.receiptHeader);
+  assertSettingLength('default owner', settings.defaultOwner, MAX_LENGTHS.owner);
+  assertSettingLength('receipt header', settings.receiptHeader, MAX_LENGTHS.receiptHeader);
   return { endpoints, settings };
 }
 
 /** The `settings` value has no byte limit, so these lengths keep it readable on Android. */
-function assertLength(label: string, setting: string, maxLength: number): void {
+function assertSettingLength(label: string, setting: string, maxLength: number): void {
   if (countCodePoints(setting) > maxLength) {
     throw createDamageError(`its ${label} is longer than ${maxLength} characters`);
   }

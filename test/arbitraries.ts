@@ -13,7 +13,7 @@ const RECEIPT_SYNTAX = ['Gate: Ready', 'Totals: 0 cards', 'GET /a: Added', 'Full
 const INVISIBLE_CHARACTERS = [' ', '\0', '\u200B', '\uFEFF'];
 
 /** Unicode text mixed with the syntax of the CSV and receipt formats. */
-export const textArbitrary = fc.string({
+const textArbitrary = fc.string({
   unit: fc.oneof(
     fc.constantFrom(...CSV_SYNTAX, ...INVISIBLE_CHARACTERS),
     fc.constantFrom(...LINE_BREAKS, ...RECEIPT_SYNTAX),

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, GUTTER, RULE_WIDTH, spacing } from '@/constants/theme';
-import { useAppContext } from '@/context/AppContext';
+import { useCurrentTime } from '@/context/useCurrentTime';
 import { NOTE_FIELDS, type Endpoint } from '@/domain/endpoint';
 import { FIELD_LABELS } from '@/domain/labels';
 import { formatInteger } from '@/domain/numbers';
@@ -26,7 +26,7 @@ function FieldValue({ label, value }: { label: string; value: string }): ReactEl
 }
 
 export function FieldsSection({ endpoint }: { endpoint: Endpoint }): ReactElement {
-  const now = useAppContext().services.getCurrentTime();
+  const now = useCurrentTime();
   const facts = [
     { label: FIELD_LABELS.owner, value: endpoint.owner },
     { label: 'Known consumers', value: formatInteger(endpoint.consumerCount) },

@@ -56,6 +56,7 @@ export function GateSection({
   onChangeState,
 }: GateSectionProps): ReactElement {
   const { gate, gateReason } = evaluateGate(endpoint);
+  const rollbackStep = endpoint.state === 'RolledBack' ? NEXT_STEP_LABELS[gateReason] : undefined;
 
   function renderRequirement({ name, isMet }: GateRequirement): ReactElement {
     const label = name === 'approval' ? 'Approval' : FIELD_LABELS[name];
@@ -83,12 +84,8 @@ export function GateSection({
       )}
       <View style={styles.steps}>
         {listGateRequirements(endpoint).map(renderRequirement)}
-        {endpoint.state === 'RolledBack' && (
-          <OpenStep
-            label={NEXT_STEP_LABELS[gateReason]}
-            actionLabel="Change state"
-            onPress={onChangeState}
-          />
+        {rollbackStep !== undefined && (
+          <OpenStep label={rollbackStep} actionLabel="Change state" onPress={onChangeState} />
         )}
       </View>
     </Section>

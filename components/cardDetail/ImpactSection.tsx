@@ -9,12 +9,19 @@ import { formatCount, formatPoints } from '@/domain/numbers';
 
 import { IconButton } from '../IconButton';
 import { ImpactBars } from '../ImpactChip';
+import { useHasLargeText } from '../layoutHooks';
 import { Section } from '../Section';
 import { Text } from '../Text';
 
 function ScoreTerm({ value, label }: { value: string; label: string }): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
-    <View accessible role="img" aria-label={`${label}: ${value}`}>
+    <View
+      accessible
+      role="img"
+      aria-label={`${label}: ${value}`}
+      style={hasLargeText && styles.halfWidthTerm}
+    >
       <Text variant="figure">{value}</Text>
       <Text variant="small" color={colors.textTertiary}>
         {label}
@@ -70,6 +77,7 @@ const styles = StyleSheet.create({
     marginRight: -spacing.md,
   },
   level: { flex: 1 },
+  halfWidthTerm: { width: '47%' },
   terms: {
     flexDirection: 'row',
     flexWrap: 'wrap',

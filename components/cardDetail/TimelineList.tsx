@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { colors, GUTTER, RULE_WIDTH, spacing } from '@/constants/theme';
-import { useAppContext } from '@/context/AppContext';
+import { useCurrentTime } from '@/context/useCurrentTime';
 import type { EventKind, TimelineEvent } from '@/domain/endpoint';
 import { describeEvent } from '@/domain/timeline';
 import { formatTimestamp } from '@/domain/timestamps';
@@ -23,7 +23,7 @@ const EVENT_ICONS: Record<EventKind, IconName> = {
 };
 
 function EventRow({ event, isLast }: { event: TimelineEvent; isLast: boolean }): ReactElement {
-  const now = useAppContext().services.getCurrentTime();
+  const now = useCurrentTime();
   const { title, warning } = describeEvent(event);
   return (
     <View accessible style={styles.row}>

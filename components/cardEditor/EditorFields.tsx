@@ -11,7 +11,7 @@ import {
   type Endpoint,
   type NoteField,
 } from '@/domain/endpoint';
-import type { TextField as TextFieldName } from '@/domain/endpointForm';
+import type { TextFieldName } from '@/domain/endpointForm';
 import { evaluateGate } from '@/domain/gate';
 import { CHANGE_TYPE_LABELS, FIELD_LABELS, STATE_LABELS } from '@/domain/labels';
 import { getSelectableStates } from '@/domain/lifecycle';
@@ -60,12 +60,11 @@ export function EditorFields({
 
   function bindField(field: TextFieldName): TextFieldProps {
     return {
-      ...focus.getFieldProps(field),
+      ...focus.getFieldProps(field, () => form.handleBlur(field)),
       label: FIELD_LABELS[field],
       value: values[field],
       error: form.getVisibleError(field),
       onChangeText: (text) => setValue(field, text),
-      onBlur: () => form.handleBlur(field),
     };
   }
 

@@ -11,14 +11,15 @@ interface FormScrollViewProps {
 }
 
 export function FormScrollView({
-  focus: { scrollViewRef, contentRef, handleViewportHeight },
+  focus: { scrollViewRef, contentRef, scrollViewProps },
   children,
 }: FormScrollViewProps): ReactElement {
   return (
     <ScrollView
       ref={scrollViewRef}
       keyboardShouldPersistTaps="handled"
-      onLayout={({ nativeEvent }) => handleViewportHeight(nativeEvent.layout.height)}
+      {...scrollViewProps}
+      scrollEventThrottle={16}
     >
       <View ref={contentRef} collapsable={false} style={styles.content}>
         {children}

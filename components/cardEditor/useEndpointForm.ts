@@ -1,13 +1,13 @@
 import { useCallback, useState } from 'react';
 
 import { NOTE_FIELDS, type EndpointFields } from '@/domain/endpoint';
-import { parseEndpointForm, type EndpointForm, type TextField } from '@/domain/endpointForm';
+import { parseEndpointForm, type EndpointForm, type TextFieldName } from '@/domain/endpointForm';
 import { listChangedFields } from '@/domain/lifecycle';
 import { parseRouteInput } from '@/domain/routeInput';
 import { validateEndpointForm } from '@/domain/validation';
 
 /** In display order. */
-const TEXT_FIELDS: readonly TextField[] = ['route', 'owner', 'consumerCount', ...NOTE_FIELDS];
+const TEXT_FIELDS: readonly TextFieldName[] = ['route', 'owner', 'consumerCount', ...NOTE_FIELDS];
 
 export interface EndpointFormState {
   /** As typed. */
@@ -16,11 +16,11 @@ export interface EndpointFormState {
   fields: EndpointFields;
   isDirty: boolean;
   /** A field's error shows once it was edited and left, or after a refused save. */
-  getVisibleError: (field: TextField) => string | undefined;
+  getVisibleError: (field: TextFieldName) => string | undefined;
   setValue: <Field extends keyof EndpointForm>(field: Field, value: EndpointForm[Field]) => void;
-  handleBlur: (field: TextField) => void;
+  handleBlur: (field: TextFieldName) => void;
   /** Makes every error visible, and returns the first invalid field. */
-  validateAllFields: () => TextField | undefined;
+  validateAllFields: () => TextFieldName | undefined;
   resetValues: (values: EndpointForm) => void;
 }
 
@@ -31,7 +31,7 @@ function normalizeRoute(values: EndpointForm): EndpointForm {
 export function useEndpointForm(defaultValues: EndpointForm): EndpointFormState {
   const [initialValues, setInitialValues] = useState(defaultValues);
   const [values, setValues] = useState(defaultValues);
-  const [validatedFields, setValidatedFields] = useState<readonly TextField[]>([]);
+  const [validatedFields, setValidatedFields] = useState<readonly TextFieldName[]>([]);
 
   const fields = parseEndpointForm(values);
   const errors = validateEndpointForm(values);

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { useStoreValue } from '@/context/AppContext';
+import { useUsagePercent } from '@/context/AppContext';
 import { STORAGE_REMEDY } from '@/context/messages';
-import { getUsagePercent, USAGE_WARNING_PERCENT } from '@/storage/capacity';
+import { USAGE_WARNING_PERCENT } from '@/storage/capacity';
 
 import { Notice } from '../Notice';
 import { TextButton } from '../TextButton';
@@ -12,9 +12,7 @@ export function StorageNotice({
 }: {
   onOpenSettings: () => void;
 }): ReactElement | null {
-  const usagePercent = useStoreValue(({ endpointsByteCount }) =>
-    getUsagePercent(endpointsByteCount),
-  );
+  const usagePercent = useUsagePercent();
   if (usagePercent < USAGE_WARNING_PERCENT) return null;
   return (
     <Notice icon="hard-drive" title={`Storage is ${usagePercent}% full`} detail={STORAGE_REMEDY}>

@@ -46,6 +46,10 @@ export function DialogFrame({
   const maxHeight = availableHeight && availableHeight - insets.top - insets.bottom - spacing.lg;
   useAnnouncement(title, description);
 
+  function revealTextField(): void {
+    if (endsWithTextField) scrollViewRef.current?.scrollToEnd({ animated: false });
+  }
+
   return (
     <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
       <View
@@ -62,11 +66,8 @@ export function DialogFrame({
           <View role="dialog" aria-label={title} aria-modal style={[styles.panel, { maxHeight }]}>
             <ScrollView
               ref={scrollViewRef}
-              onLayout={
-                endsWithTextField
-                  ? () => scrollViewRef.current?.scrollToEnd({ animated: false })
-                  : undefined
-              }
+              onLayout={revealTextField}
+              onContentSizeChange={revealTextField}
               keyboardShouldPersistTaps="handled"
               alwaysBounceVertical={false}
               contentContainerStyle={styles.body}

@@ -35,7 +35,7 @@ export function StateDialog({
   onChanged,
   onClose,
 }: StateDialogProps): ReactElement {
-  // Fixed at opening, so that the options do not change under a finger once the write commits.
+  // Fixed at opening, so that the options stay the same between the write and the closing.
   const [endpoints] = useState(currentEndpoints);
   const { actions } = useAppContext();
   const { runAction, errorMessage } = useAsyncAction();

@@ -87,7 +87,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   counts: {
-    flexShrink: 1,
+    width: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

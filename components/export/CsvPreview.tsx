@@ -2,7 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, gateColors, GUTTER, RULE_WIDTH, spacing } from '@/constants/theme';
-import { useAppContext } from '@/context/AppContext';
+import { useCurrentTime } from '@/context/useCurrentTime';
 import { CSV_COLUMNS, formatCsvFilename } from '@/domain/csv';
 import type { Endpoint } from '@/domain/endpoint';
 import { evaluateGate } from '@/domain/gate';
@@ -31,7 +31,7 @@ function PreviewRow({ endpoint }: { endpoint: Endpoint }): ReactElement {
 }
 
 export function CsvPreview({ endpoints }: { endpoints: readonly Endpoint[] }): ReactElement {
-  const { services } = useAppContext();
+  const now = useCurrentTime();
   const firstRows = useMemo(() => sortEndpoints(endpoints).slice(0, MAX_ROW_COUNT), [endpoints]);
   const hiddenRowCount = endpoints.length - firstRows.length;
   const columns = formatCount(CSV_COLUMNS.length, 'column');
@@ -51,7 +51,7 @@ export function CsvPreview({ endpoints }: { endpoints: readonly Endpoint[] }): R
       <View>
         <Text variant="displayLarge">{formatCount(endpoints.length, 'row')}</Text>
         <Text variant="codeSmall" color={colors.textSecondary}>
-          {formatCsvFilename(services.getCurrentTime())}
+          {formatCsvFilename(now)}
         </Text>
       </View>
       <View style={styles.table}>

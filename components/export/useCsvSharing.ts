@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { useAppContext } from '@/context/AppContext';
-import { EXPORT_FILE_REMAINS, type Message } from '@/context/messages';
+import { EXPORT_FILE_REMAINS, WRITE_REMEDY, type Message } from '@/context/messages';
 import { useAsyncAction } from '@/context/useAsyncAction';
 import type { Endpoint } from '@/domain/endpoint';
 import { shareCsv, type ShareResult } from '@/services/csvExport';
@@ -18,7 +18,7 @@ function describeFailure({ outcome, isFileDeleted }: ShareResult): Message | und
     case 'writeFailed':
       return {
         title: 'Could not write the CSV file',
-        detail: 'Check that the phone has free space, then try again.',
+        detail: WRITE_REMEDY,
       };
     case 'sharingUnavailable':
       return {

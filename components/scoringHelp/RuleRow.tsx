@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 
+import { useHasLargeText } from '../layoutHooks';
 import { Text } from '../Text';
 
 /** A condition, and the result that it gives. */
@@ -13,15 +14,18 @@ export function RuleRow({
   condition: string;
   children: ReactNode;
 }): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
     <View accessible style={styles.row}>
-      <Text style={styles.condition}>{condition}</Text>
+      <Text style={hasLargeText ? styles.conditionAbove : styles.conditionBeside}>{condition}</Text>
       {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  conditionBeside: { flex: 1 },
+  conditionAbove: { width: '100%' },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -30,5 +34,4 @@ const styles = StyleSheet.create({
     rowGap: spacing.xs,
     paddingVertical: spacing.xs,
   },
-  condition: { flexGrow: 1, flexBasis: 150 },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '@/constants/theme';
 import { useAppContext } from '@/context/AppContext';
-import type { Message } from '@/context/messages';
+import { WRITE_REMEDY, type Message } from '@/context/messages';
 import { useToast } from '@/context/ToastContext';
 import { useAsyncAction } from '@/context/useAsyncAction';
 import { SETTING_LABELS } from '@/domain/labels';
@@ -25,7 +25,7 @@ interface RestoreDialogProps {
 function describeRestoreError(): Message {
   return {
     title: 'Could not restore; nothing was changed',
-    detail: 'Check that the phone has free space, then try again.',
+    detail: WRITE_REMEDY,
   };
 }
 

@@ -2,17 +2,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors } from '@/constants/theme';
-import { useEndpoints, useStoreValue } from '@/context/AppContext';
+import { useEndpoints, useUsagePercent } from '@/context/AppContext';
 import { formatCount } from '@/domain/numbers';
-import { getUsagePercent, USAGE_WARNING_PERCENT } from '@/storage/capacity';
+import { USAGE_WARNING_PERCENT } from '@/storage/capacity';
 
 import { ListRow } from '../ListRow';
 
 export function StorageRow(): ReactElement {
   const endpoints = useEndpoints();
-  const usagePercent = useStoreValue(({ endpointsByteCount }) =>
-    getUsagePercent(endpointsByteCount),
-  );
+  const usagePercent = useUsagePercent();
   const archivedCount = endpoints.filter(({ archived }) => archived).length;
   const usage = usagePercent === 0 && endpoints.length > 0 ? 'under 1%' : `${usagePercent}%`;
   const meterColor = usagePercent >= USAGE_WARNING_PERCENT ? colors.warning : colors.text;

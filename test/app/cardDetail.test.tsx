@@ -267,7 +267,7 @@ describe('menu', () => {
   });
 });
 
-test('a card that is deleted while its screen is open gives way to a message', async () => {
+test('a card that is deleted while its screen is open is replaced by a message', async () => {
   const { storage } = await renderApp([buildEndpoint({ archived: true })]);
   const resumeWrites = suspendCalls(storage, 'setItem');
   await openTab('Settings');

@@ -1,4 +1,4 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { ScrollView, View } from 'react-native';
 
 import { buildEndpoint, buildReadyEndpoint } from '../builders';
@@ -63,6 +63,12 @@ async function renderExistingCardEditor(endpoint) {
   return services;
 }
 
+function resizeViewport(height) {
+  return fireEventAsync(screen.getByLabelText('Method'), 'layout', {
+    nativeEvent: { layout: { height } },
+  });
+}
+
 async function fillEveryField() {
   for (const [label, text] of Object.entries(TEXTS)) await enterText(label, text);
   for (const name of CHOICES) await pressControl('radio', name);
@@ -124,6 +130,25 @@ describe('a new card', () => {
       await enterText('Route', '/a');
 
       await pressButtonTwice(name);
+
+      expect(readStoredEndpoints(services)).toHaveLength(1);
+    },
+  );
+
+  test.each(['Save', 'Save and add another'])(
+    'taps on "%s" at every stage of a save create one card',
+    async (name) => {
+      const services = await renderNewCardEditor();
+      await enterText('Route', '/a');
+
+      await act(async () => {
+        // Taps the button, as last rendered, after each of the promises that make up a save.
+        for (let tickCount = 0; tickCount < 100; tickCount += 1) {
+          const button = screen.queryByRole('button', { name });
+          if (button) findAncestor(button, ({ props }) => props.onPress).props.onPress();
+          await Promise.resolve();
+        }
+      });
 
       expect(readStoredEndpoints(services)).toHaveLength(1);
     },
@@ -248,6 +273,28 @@ describe('validation', () => {
     await pressButton('Save');
 
     expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 484, animated: false });
+  });
+
+  test('the form follows a focused field that grows past the viewport', async () => {
+    await renderNewCardEditor();
+    await resizeViewport(400);
+    jest
+      .mocked(View.prototype.measureLayout)
+      .mockImplementationOnce((_ancestor, onMeasure) => onMeasure(0, 300, 358, 160));
+
+    await fireEventAsync(screen.getByLabelText('Method'), 'contentSizeChange', 390, 1200);
+
+    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 76, animated: false });
+  });
+
+  test('the form does not scroll back to a field that lost focus', async () => {
+    await renderNewCardEditor();
+    await blurField('Route');
+    jest.mocked(View.prototype.measureLayout).mockClear();
+
+    await resizeViewport(400);
+
+    expect(View.prototype.measureLayout).not.toHaveBeenCalled();
   });
 
   test('a counter appears near the limit', async () => {

@@ -3,12 +3,14 @@ import { fireEventAsync, screen, within } from '@testing-library/react-native';
 import { buildEndpoint, buildReadyEndpoint } from '../builders';
 import {
   changeState,
+  chooseMenuAction,
   countEndpointWrites,
   enterText,
   getHeading,
   getRow,
   listLabels,
   listRoutes,
+  openNewCardEditor,
   openStatePicker,
   pressButton,
   pressControl,
@@ -51,7 +53,7 @@ describe('rows', () => {
     expect(listRoutes()).toEqual(['/orders', '/refunds', '/newer', '/users']);
   });
 
-  test('give way to an empty state that opens the editor', async () => {
+  test('are replaced by an empty state that opens the editor', async () => {
     await renderCardList([]);
     expect(getHeading('No endpoint changes yet')).toBeOnTheScreen();
 
@@ -62,6 +64,22 @@ describe('rows', () => {
 });
 
 describe('search and filters', () => {
+  test('are cleared when the last card is deleted', async () => {
+    await renderCardList([orders]);
+    await enterText('Search route or owner', 'orders');
+    await fireEventAsync.press(getRow('/orders'));
+    await chooseMenuAction('Delete');
+    await pressButton('Delete');
+
+    await openNewCardEditor();
+    await enterText('Route', '/refunds');
+    await enterText('Owner', 'Payments');
+    await pressButton('Save');
+    await pressButton('Back');
+
+    expect(listRoutes()).toEqual(['/refunds']);
+  });
+
   test.each([
     ['route', 'ORD', ['/orders']],
     ['owner', 'payments', ['/refunds']],

@@ -1,8 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
-import { buildEndpoint } from '../builders';
+import { buildEndpoint, buildStoredValues } from '../builders';
+import { createFakeServices } from '../fakes/fakeServices';
 import {
   getButton,
+  launchApp,
   listTexts,
   pressButton,
   pressButtonTwice,
@@ -100,4 +102,15 @@ test('a successful retry clears the error', async () => {
 
   expect(screen.queryByRole('alert')).toBeNull();
   expect(sharing.sharedFiles).toHaveLength(1);
+});
+
+test('the previewed filename follows the clock', async () => {
+  const services = createFakeServices(buildStoredValues([active]));
+  jest.setSystemTime(new Date('2027-01-10T09:42:30Z'));
+  await launchApp({ ...services, getCurrentTime: () => new Date() });
+  await pressButton('Export CSV');
+
+  await act(() => jest.advanceTimersByTimeAsync(30_000));
+
+  expect(screen.getByText('endpoint-changes-20270110-1043.csv')).toBeOnTheScreen();
 });

@@ -77,11 +77,9 @@ test.describe('with the sample release', () => {
   });
 
   test('a long press starts a selection with that card', async ({ page }) => {
-    // Uses the mouse: unlike a phone, Chromium ends a long touch with a click on the new checkbox.
-    await getRows(page, ACTIVE_CARD).hover();
-    await page.mouse.down();
+    const touch = await startTouch(getRows(page, ACTIVE_CARD));
     await expect(page.getByRole('heading', { name: '1 selected' })).toBeVisible();
-    await page.mouse.up();
+    await touch.release();
 
     await page.getByRole('checkbox', { name: 'GET /v1/orders' }).tap();
 

@@ -11,7 +11,7 @@ import { createFakeStorage, type FakeStorage } from './fakeStorage';
 const CACHE_URI = 'file:///cache/';
 
 /** 10:42 in Europe/Berlin, the time zone of the tests. */
-export const CURRENT_TIME = '2027-01-10T09:42:00.000Z';
+const CURRENT_TIME = '2027-01-10T09:42:00.000Z';
 
 interface FakeClipboard extends ClipboardService {
   copiedText?: string;
