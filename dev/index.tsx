@@ -3,7 +3,7 @@ import { registerRootComponent } from 'expo';
 import { App } from '@/app/App';
 
 import { createBrowserServices } from './preview/browserServices';
-import { emulatePhoneKeys } from './preview/phoneKeys';
+import { emulatePhoneInput } from './preview/phoneInput';
 import { applyScenario } from './preview/scenarios';
 import { emulateTextScale } from './preview/textScale';
 
@@ -15,6 +15,6 @@ const browserServices = createBrowserServices();
 const services =
   scenarioName === null ? browserServices : applyScenario(scenarioName, browserServices);
 
-emulatePhoneKeys();
+emulatePhoneInput();
 if (fontScale !== null) emulateTextScale(Number(fontScale));
 registerRootComponent(() => <App services={services} />);

@@ -15,7 +15,7 @@ const STEP_INTERVAL_MS = 13.37 * HOUR_MS;
 
 export type HistoryStep = (endpoint: Endpoint, context: MutationContext) => Endpoint;
 
-export function moveTo(state: EndpointState): HistoryStep {
+export function moveToState(state: EndpointState): HistoryStep {
   return (endpoint, context) => changeState(endpoint, state, context);
 }
 
@@ -27,8 +27,8 @@ export function writeNote(text: string): HistoryStep {
   return (endpoint, context) => addNote(endpoint, text, context);
 }
 
-export const APPROVAL_STEPS = [moveTo('InReview'), moveTo('Approved')];
-export const SHIPPING_STEPS = [...APPROVAL_STEPS, moveTo('Shipped')];
+export const APPROVAL_STEPS = [moveToState('InReview'), moveToState('Approved')];
+export const SHIPPING_STEPS = [...APPROVAL_STEPS, moveToState('Shipped')];
 export const ARCHIVING_STEPS = [...SHIPPING_STEPS, archiveEndpoint];
 
 /** Builds a card through the app's own mutations. Its last step was `ageInHours` ago. */

@@ -8,7 +8,7 @@ import {
   APPROVAL_STEPS,
   buildCard,
   editFields,
-  moveTo,
+  moveToState,
   SHIPPING_STEPS,
   writeNote,
 } from './cardHistory';
@@ -49,12 +49,12 @@ export function buildExtremeRelease(): Endpoint[] {
   return [
     buildCard(
       { ...common, ...longNotes, method: 'DELETE', route: longRoute, changeType: 'ResponseShape' },
-      [moveTo('InReview'), writeNote(LONG_NOTE)],
+      [moveToState('InReview'), writeNote(LONG_NOTE)],
       1,
     ),
     buildCard(
       { ...common, method: 'OTHER', route: '/v1/注文/{番号}/🚀', changeType: 'RequestShape' },
-      [...SHIPPING_STEPS, moveTo('RolledBack')],
+      [...SHIPPING_STEPS, moveToState('RolledBack')],
       2,
     ),
     buildCard(

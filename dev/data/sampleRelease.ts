@@ -6,7 +6,7 @@ import {
   ARCHIVING_STEPS,
   buildCard,
   editFields,
-  moveTo,
+  moveToState,
   SHIPPING_STEPS,
   writeNote,
 } from './cardHistory';
@@ -32,7 +32,7 @@ export function buildSampleRelease(): Endpoint[] {
         consumerImpact: 'Merchants on the legacy card vault get 410.',
         nextReleaseAction: 'Agree on a grace period with support.',
       },
-      [moveTo('InReview')],
+      [moveToState('InReview')],
       0.2,
     ),
     buildCard(
@@ -70,7 +70,7 @@ export function buildSampleRelease(): Endpoint[] {
           risk: 'High',
           validationProof: 'Contract suite green on staging, build 4812.',
         }),
-        moveTo('InReview'),
+        moveToState('InReview'),
         writeNote('Partner A confirmed. Partner B still open.'),
       ],
       1,
@@ -87,7 +87,7 @@ export function buildSampleRelease(): Endpoint[] {
         fallbackPlan: 'Keep reading prorate.',
         validationProof: 'Replayed one day of production requests.',
       },
-      [moveTo('InReview')],
+      [moveToState('InReview')],
       3,
     ),
     buildCard(

@@ -4,17 +4,17 @@ import type { KeyValueStorage } from '@/storage/keyValueStorage';
 const KEY_PREFIX = 'routebrief:';
 
 /** Runs a synchronous browser call, and turns a thrown error into a rejection. */
-function runAsync<T>(call: () => T): Promise<T> {
+function runAsPromise<T>(call: () => T): Promise<T> {
   return new Promise((resolve) => resolve(call()));
 }
 
 const browserStorage: KeyValueStorage = {
-  getItem: (key) => runAsync(() => localStorage.getItem(KEY_PREFIX + key)),
-  setItem: (key, value) => runAsync(() => localStorage.setItem(KEY_PREFIX + key, value)),
+  getItem: (key) => runAsPromise(() => localStorage.getItem(KEY_PREFIX + key)),
+  setItem: (key, value) => runAsPromise(() => localStorage.setItem(KEY_PREFIX + key, value)),
   multiRemove: (keys) =>
-    runAsync(() => keys.forEach((key) => localStorage.removeItem(KEY_PREFIX + key))),
+    runAsPromise(() => keys.forEach((key) => localStorage.removeItem(KEY_PREFIX + key))),
   getAllKeys: () =>
-    runAsync(() =>
+    runAsPromise(() =>
       Object.keys(localStorage)
         .filter((key) => key.startsWith(KEY_PREFIX))
         .map((key) => key.slice(KEY_PREFIX.length)),
@@ -57,10 +57,10 @@ export function createBrowserServices(): DeviceServices {
       cacheFiles.set(filename, content);
       return Promise.resolve(filename);
     },
-    deleteCacheFile: (filename) => runAsync(() => void cacheFiles.delete(filename)),
+    deleteCacheFile: (filename) => runAsPromise(() => void cacheFiles.delete(filename)),
     listCacheFilenames: () => Promise.resolve([...cacheFiles.keys()]),
     pickDirectory: () =>
-      Promise.resolve({ writeFile: (file) => runAsync(() => downloadFile(file)) }),
+      Promise.resolve({ writeFile: (file) => runAsPromise(() => downloadFile(file)) }),
     pickFile,
   };
 
@@ -71,7 +71,7 @@ export function createBrowserServices(): DeviceServices {
     sharing: {
       isAvailable: () => Promise.resolve(true),
       shareFile: (uri, mimeType) =>
-        runAsync(() =>
+        runAsPromise(() =>
           downloadFile({ filename: uri, mimeType, content: cacheFiles.get(uri) ?? '' }),
         ),
     },

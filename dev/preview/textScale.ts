@@ -20,6 +20,12 @@ export function emulateTextScale(fontScale: number): void {
   const getDimensions = Dimensions.get.bind(Dimensions);
   Dimensions.get = (dimension) => ({ ...getDimensions(dimension), fontScale });
 
+  const addListener = Dimensions.addEventListener.bind(Dimensions);
+  Dimensions.addEventListener = (type, listener) =>
+    addListener(type, () =>
+      listener({ window: Dimensions.get('window'), screen: Dimensions.get('screen') }),
+    );
+
   const scaledElements = new WeakSet<Element>();
   new MutationObserver(() => {
     for (const element of document.querySelectorAll<HTMLElement>(TEXT_SELECTOR)) {

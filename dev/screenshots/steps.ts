@@ -4,12 +4,12 @@ export type Step = (page: Page) => Promise<unknown>;
 
 type Role = Parameters<Page['getByRole']>[0];
 
-export function tap(name: string | RegExp, role: Role = 'button'): Step {
+export function tapControl(name: string | RegExp, role: Role = 'button'): Step {
   return (page) => page.getByRole(role, { name, exact: true }).first().tap();
 }
 
 export function openTab(name: string): Step {
-  return tap(name, 'tab');
+  return tapControl(name, 'tab');
 }
 
 /** Opens the card at `index` in the list. */
@@ -43,7 +43,7 @@ export function pickBackupFile(content: string): Step {
   return async (page) => {
     const [chooser] = await Promise.all([
       page.waitForEvent('filechooser'),
-      tap(/^Restore a backup/)(page),
+      tapControl(/^Restore a backup/)(page),
     ]);
     await chooser.setFiles({
       name: 'backup.json',

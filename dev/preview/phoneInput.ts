@@ -47,7 +47,31 @@ function emulateNextKey(): void {
   );
 }
 
-export function emulatePhoneKeys(): void {
+/**
+ * A browser follows a touch with a click on whatever is under it by then. Gesture-handler's buttons
+ * act earlier, so that click would reach the next screen.
+ */
+function suppressMisdirectedClicks(): void {
+  let touchedElement: Element | undefined;
+  document.addEventListener(
+    'pointerdown',
+    ({ target }) => {
+      touchedElement = target as Element;
+    },
+    { capture: true },
+  );
+  document.addEventListener(
+    'click',
+    (event) => {
+      if (event.pointerType === 'touch' && touchedElement?.checkVisibility() === false)
+        event.stopPropagation();
+    },
+    { capture: true },
+  );
+}
+
+export function emulatePhoneInput(): void {
+  suppressMisdirectedClicks();
   emulateBackKey();
   emulateNextKey();
 }
