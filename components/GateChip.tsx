@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { gateColors, getTintColor, spacing } from '@/constants/theme';
 import type { Gate } from '@/domain/gate';
-import { GATE_LABELS } from '@/domain/labels';
+import { formatGateCount, GATE_LABELS } from '@/domain/labels';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -24,7 +24,7 @@ export function GateChip({ gate, count }: { gate: Gate; count?: number }): React
     <View style={[styles.chip, { backgroundColor: getTintColor(gateColors[gate]) }]}>
       <GateIcon gate={gate} />
       <Text variant="smallStrong" color={gateColors[gate]}>
-        {count === undefined ? GATE_LABELS[gate] : `${count} ${GATE_LABELS[gate]}`}
+        {count === undefined ? GATE_LABELS[gate] : formatGateCount(gate, count)}
       </Text>
     </View>
   );

@@ -9,9 +9,9 @@ import { useAppContext } from './AppContext';
 import { describeSaveError } from './messages';
 import { useToast } from './ToastContext';
 
-/** Each command reports its outcome in a toast, and resolves to whether it succeeded. */
+/** Each command reports its outcome in a toast. A write also resolves to whether it succeeded. */
 export interface CardCommands {
-  copyReceipt: (endpoints: readonly Endpoint[], releaseStatus?: ReleaseStatus) => Promise<boolean>;
+  copyReceipt: (endpoints: readonly Endpoint[], releaseStatus?: ReleaseStatus) => Promise<void>;
   archiveCards: (endpoints: readonly Endpoint[]) => Promise<boolean>;
   unarchiveCards: (endpoints: readonly Endpoint[]) => Promise<boolean>;
   duplicateCard: (endpoint: Endpoint) => Promise<boolean>;
@@ -39,7 +39,7 @@ export function useCardCommands(): CardCommands {
   async function copyReceipt(
     endpoints: readonly Endpoint[],
     releaseStatus?: ReleaseStatus,
-  ): Promise<boolean> {
+  ): Promise<void> {
     const { receiptHeader } = store.getSnapshot().settings;
     const receipt = formatReceipt(endpoints, {
       receiptHeader,
@@ -49,13 +49,11 @@ export function useCardCommands(): CardCommands {
     try {
       await services.clipboard.copyText(receipt);
       showToast({ title: 'Receipt copied' });
-      return true;
     } catch {
       showErrorToast({
         title: 'Could not copy the receipt',
         detail: 'It may be too long for the clipboard. Export a CSV instead.',
       });
-      return false;
     }
   }
 

@@ -1,12 +1,13 @@
 import { chromium } from '@playwright/test';
 import path from 'node:path';
 
+import { LOGO_PATH } from '@/constants/logo';
+
 import { findChromium } from './findChromium';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../assets/icons');
 const IMAGE_SIZE_PX = 1024;
 
-const MARK_PATH = 'M7 3H3v18h4M17 3h4v18h-4M14 8l-4 8';
 const MARK_VIEW_BOX_SIZE = 24;
 
 interface IconVariant {
@@ -29,7 +30,7 @@ function formatIconPage({ canvasSize, hasBackground }: IconVariant): string {
   return `
     <body style="margin: 0; background: ${hasBackground ? 'black' : 'transparent'}">
       <svg viewBox="${origin} ${origin} ${canvasSize} ${canvasSize}" style="display: block">
-        <path d="${MARK_PATH}" fill="none" stroke="white" stroke-width="2" stroke-linecap="square" />
+        <path d="${LOGO_PATH}" fill="none" stroke="white" stroke-width="2" stroke-linecap="square" />
       </svg>
     </body>`;
 }

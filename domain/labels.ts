@@ -69,3 +69,7 @@ export const NEXT_STEP_LABELS: Partial<Record<GateReason, string>> = {
 export function formatGateResult({ gate, gateReason }: GateResult): string {
   return `${GATE_LABELS[gate]} (${gateReason})`;
 }
+
+export function formatGateCount(gate: Gate, count: number): string {
+  return `${count} ${GATE_LABELS[gate]}`;
+}

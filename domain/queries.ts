@@ -71,13 +71,16 @@ export function sortEndpointsByGate(
   return gates.flatMap((gate) => sortEndpoints(endpointsByGate[gate]));
 }
 
-/** The distinct owners in use, most recently updated first. */
-export function listOwners(endpoints: readonly Endpoint[]): string[] {
+/**
+ * The distinct owners in use, most recently updated first. `defaultOwner` counts as in use;
+ * otherwise its prefilled text would make `suggestOwners` filter out the others.
+ */
+export function listOwners(endpoints: readonly Endpoint[], defaultOwner = ''): string[] {
   const owners = endpoints
     .map(({ owner, updatedAt }) => ({ owner, updatedTime: Date.parse(updatedAt) }))
     .sort((a, b) => b.updatedTime - a.updatedTime)
     .map(({ owner }) => owner);
-  return [...new Set(owners)];
+  return [...new Set([...owners, defaultOwner])].filter((owner) => owner !== '');
 }
 
 /** The `owners` that complete `text`. When `text` is already an owner, all of the others. */

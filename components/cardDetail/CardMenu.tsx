@@ -6,7 +6,7 @@ import { useAsyncAction } from '@/context/useAsyncAction';
 import { useCardCommands } from '@/context/useCardCommands';
 import type { Endpoint } from '@/domain/endpoint';
 
-import { getArchiveAction } from '../archiveAction';
+import { createArchiveAction } from '../archiveAction';
 import { DeleteDialog } from '../dialogs/DeleteDialog';
 import { Dialog } from '../dialogs/Dialog';
 import { DialogOption } from '../dialogs/DialogOption';
@@ -19,10 +19,10 @@ interface CardMenuProps {
 
 /** The header button for Duplicate, Archive or Restore, and Delete. */
 export function CardMenu({ endpoint, onDelete }: CardMenuProps): ReactElement {
-  const { archiveCards, unarchiveCards, duplicateCard } = useCardCommands();
+  const commands = useCardCommands();
   const { runAction } = useAsyncAction();
   const [openDialog, setOpenDialog] = useState<'menu' | 'delete'>();
-  const toggleArchived = endpoint.archived ? unarchiveCards : archiveCards;
+  const archiveAction = createArchiveAction(commands, [endpoint], endpoint.archived);
 
   function closeDialog(): void {
     setOpenDialog(undefined);
@@ -46,11 +46,12 @@ export function CardMenu({ endpoint, onDelete }: CardMenuProps): ReactElement {
             <DialogOption
               label="Duplicate"
               icon="copy"
-              onPress={() => runCommand(() => duplicateCard(endpoint))}
+              onPress={() => runCommand(() => commands.duplicateCard(endpoint))}
             />
             <DialogOption
-              {...getArchiveAction(endpoint.archived)}
-              onPress={() => runCommand(() => toggleArchived([endpoint]))}
+              label={archiveAction.label}
+              icon={archiveAction.icon}
+              onPress={() => runCommand(archiveAction.perform)}
             />
             <DialogOption
               label="Delete"

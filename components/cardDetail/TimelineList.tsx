@@ -22,8 +22,13 @@ const EVENT_ICONS: Record<EventKind, IconName> = {
   Restored: 'rotate-ccw',
 };
 
-function EventRow({ event, isLast }: { event: TimelineEvent; isLast: boolean }): ReactElement {
-  const now = useCurrentTime();
+interface EventRowProps {
+  event: TimelineEvent;
+  now: Date;
+  isLast: boolean;
+}
+
+function EventRow({ event, now, isLast }: EventRowProps): ReactElement {
   const { title, warning } = describeEvent(event);
   return (
     <View accessible style={styles.row}>
@@ -50,12 +55,13 @@ interface TimelineListProps {
 }
 
 export function TimelineList({ events, children }: TimelineListProps): ReactElement {
+  const now = useCurrentTime();
   return (
     <FlatList
       data={[...events].reverse()}
       keyExtractor={({ id }) => id}
       renderItem={({ item, index }) => (
-        <EventRow event={item} isLast={index === events.length - 1} />
+        <EventRow event={item} now={now} isLast={index === events.length - 1} />
       )}
       ListHeaderComponent={
         <>

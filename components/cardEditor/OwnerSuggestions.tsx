@@ -17,11 +17,7 @@ interface OwnerSuggestionsProps {
 export function OwnerSuggestions({ text, onSelect }: OwnerSuggestionsProps): ReactElement | null {
   const endpoints = useEndpoints();
   const defaultOwner = useStoreValue(({ settings }) => settings.defaultOwner);
-  // The default owner counts as in use; otherwise its prefilled text would filter out the others.
-  const owners = useMemo(
-    () => [...new Set([...listOwners(endpoints), defaultOwner])].filter((owner) => owner !== ''),
-    [endpoints, defaultOwner],
-  );
+  const owners = useMemo(() => listOwners(endpoints, defaultOwner), [endpoints, defaultOwner]);
   const suggestions = suggestOwners(owners, text).slice(0, MAX_SUGGESTION_COUNT);
   if (suggestions.length === 0) return null;
   return (

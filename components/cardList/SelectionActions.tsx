@@ -7,7 +7,7 @@ import { STATE_LABELS } from '@/domain/labels';
 import { formatCount } from '@/domain/numbers';
 
 import { ActionTiles } from '../ActionTiles';
-import { getArchiveAction } from '../archiveAction';
+import { createArchiveAction } from '../archiveAction';
 import { StateDialog } from '../dialogs/StateDialog';
 
 interface SelectionActionsProps {
@@ -22,13 +22,14 @@ export function SelectionActions({
   isArchive,
   onComplete,
 }: SelectionActionsProps): ReactElement {
-  const { copyReceipt, archiveCards, unarchiveCards } = useCardCommands();
+  const commands = useCardCommands();
   const { showToast } = useToast();
   const [isChangingState, setIsChangingState] = useState(false);
   const disabled = endpoints.length === 0;
+  const archiveAction = createArchiveAction(commands, endpoints, isArchive);
 
   async function toggleArchived(): Promise<void> {
-    const isSaved = await (isArchive ? unarchiveCards(endpoints) : archiveCards(endpoints));
+    const isSaved = await archiveAction.perform();
     if (isSaved) onComplete();
   }
 
@@ -45,7 +46,7 @@ export function SelectionActions({
             label: 'Copy receipt',
             icon: 'copy',
             disabled,
-            onPress: () => void copyReceipt(endpoints),
+            onPress: () => void commands.copyReceipt(endpoints),
           },
           {
             label: 'Change state',
@@ -53,7 +54,12 @@ export function SelectionActions({
             disabled,
             onPress: () => setIsChangingState(true),
           },
-          { ...getArchiveAction(isArchive), disabled, onPress: () => void toggleArchived() },
+          {
+            label: archiveAction.label,
+            icon: archiveAction.icon,
+            disabled,
+            onPress: () => void toggleArchived(),
+          },
         ]}
       />
       {isChangingState && (

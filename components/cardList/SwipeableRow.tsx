@@ -6,7 +6,7 @@ import { colors } from '@/constants/theme';
 import type { CardCommands } from '@/context/useCardCommands';
 import type { Endpoint } from '@/domain/endpoint';
 
-import { getArchiveAction } from '../archiveAction';
+import { createArchiveAction } from '../archiveAction';
 import { cardRowStyle, CardSummary, describeCard } from '../CardSummary';
 import { SwipeActions, type RowAction } from './SwipeActions';
 
@@ -25,11 +25,7 @@ export function SwipeableRow({
   onLongPress,
   onSwipeStart,
 }: SwipeableRowProps): ReactElement {
-  const toggleArchived = endpoint.archived ? commands.unarchiveCards : commands.archiveCards;
-  const archiveAction: RowAction = {
-    ...getArchiveAction(endpoint.archived),
-    perform: () => toggleArchived([endpoint]),
-  };
+  const archiveAction = createArchiveAction(commands, [endpoint], endpoint.archived);
   const duplicateAction: RowAction = {
     label: 'Duplicate',
     icon: 'copy',

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, RULE_WIDTH, spacing } from '@/constants/theme';
 import type { Endpoint, EndpointState } from '@/domain/endpoint';
 import { GATES } from '@/domain/gate';
-import { GATE_LABELS, STATE_LABELS } from '@/domain/labels';
+import { formatGateCount, STATE_LABELS } from '@/domain/labels';
 import { getShippingWarning } from '@/domain/shipping';
 import { summarizeEndpoints } from '@/domain/summary';
 
@@ -35,10 +35,9 @@ function buildPreview(cards: readonly Endpoint[]): Preview {
   const gates = GATES.filter((gate) => gateCounts[gate] > 0);
   const impactText = `${highImpactCount} high impact`;
   return {
-    description: [
-      impactText,
-      ...gates.map((gate) => `${gateCounts[gate]} ${GATE_LABELS[gate]}`),
-    ].join(', '),
+    description: [impactText, ...gates.map((gate) => formatGateCount(gate, gateCounts[gate]))].join(
+      ', ',
+    ),
     chips: (
       <View style={styles.counts}>
         <Text variant="small">{impactText}</Text>

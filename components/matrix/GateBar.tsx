@@ -3,7 +3,7 @@ import Svg, { Rect } from 'react-native-svg';
 
 import { gateColors } from '@/constants/theme';
 import { GATES } from '@/domain/gate';
-import { GATE_LABELS } from '@/domain/labels';
+import { formatGateCount } from '@/domain/labels';
 import type { GateCounts } from '@/domain/summary';
 
 import { layOutGateSegments } from '../gateSegments';
@@ -29,7 +29,7 @@ export function GateBar({ gateCounts }: { gateCounts: GateCounts }): ReactElemen
       </Svg>
       <Legend
         entries={GATES.map((gate) => ({
-          label: `${gateCounts[gate]} ${GATE_LABELS[gate]}`,
+          label: formatGateCount(gate, gateCounts[gate]),
           color: gateColors[gate],
         }))}
       />

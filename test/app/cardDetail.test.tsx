@@ -21,7 +21,7 @@ import {
   readStoredEndpoints,
   renderApp,
   renderCardDetail,
-  suspendCalls,
+  suspendAppCalls,
 } from './harness';
 
 describe('content', () => {
@@ -269,7 +269,7 @@ describe('menu', () => {
 
 test('a card that is deleted while its screen is open is replaced by a message', async () => {
   const { storage } = await renderApp([buildEndpoint({ archived: true })]);
-  const resumeWrites = suspendCalls(storage, 'setItem');
+  const resumeWrites = suspendAppCalls(storage, 'setItem');
   await openTab('Settings');
   await pressButton(/^Delete archived cards/);
   await pressButton('Delete');

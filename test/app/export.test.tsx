@@ -10,7 +10,7 @@ import {
   pressButtonTwice,
   pressControl,
   renderApp,
-  suspendCalls,
+  suspendAppCalls,
 } from './harness';
 
 const active = buildEndpoint({ route: '/active' });
@@ -49,7 +49,7 @@ test('Share is disabled at 0 rows', async () => {
 
 test('Share is disabled until the share sheet closes', async () => {
   const { sharing } = await renderExport([active]);
-  const closeShareSheet = suspendCalls(sharing, 'shareFile');
+  const closeShareSheet = suspendAppCalls(sharing, 'shareFile');
 
   await pressButton('Share CSV');
   expect(getButton('Share CSV')).toBeDisabled();
@@ -60,7 +60,7 @@ test('Share is disabled until the share sheet closes', async () => {
 
 test('the file exists only until the share sheet closes', async () => {
   const { sharing, files } = await renderExport([active]);
-  const closeShareSheet = suspendCalls(sharing, 'shareFile');
+  const closeShareSheet = suspendAppCalls(sharing, 'shareFile');
 
   await pressButton('Share CSV');
   expect(files.cacheFiles.size).toBe(1);

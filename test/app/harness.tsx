@@ -15,6 +15,7 @@ import { App } from '@/app/App';
 
 import { buildStoredValues } from '../builders';
 import { createFakeServices } from '../fakes/fakeServices';
+import { suspendCalls } from '../fakes/suspendCalls';
 
 export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
@@ -54,12 +55,9 @@ export async function restartApp(services) {
   await launchApp(services);
 }
 
-/** Keeps calls to `service[methodName]` pending until the returned function is called. */
-export function suspendCalls(service, methodName) {
-  const method = service[methodName];
-  let resumeCalls;
-  const resumed = new Promise((resolve) => (resumeCalls = resolve));
-  service[methodName] = (...args) => resumed.then(() => method(...args));
+/** Like `suspendCalls`, and the returned function also waits for the app to render. */
+export function suspendAppCalls(service, methodName) {
+  const resumeCalls = suspendCalls(service, methodName);
   return () => act(async () => resumeCalls());
 }
 

@@ -11,7 +11,7 @@ import {
   openCard,
   pressButton,
   renderApp,
-  suspendCalls,
+  suspendAppCalls,
 } from './harness';
 
 function createServicesWithCard() {
@@ -26,7 +26,7 @@ function launchWithReadError() {
 
 test('shows a launch screen, and no empty dashboard, until the cards are read', async () => {
   const services = createServicesWithCard();
-  const resumeReads = suspendCalls(services.storage, 'getItem');
+  const resumeReads = suspendAppCalls(services.storage, 'getItem');
 
   await launchApp(services);
   expect(screen.getByRole('progressbar', { name: 'Opening Routebrief' })).toBeOnTheScreen();

@@ -3,6 +3,7 @@ import { setImmediate as waitForPendingCallbacks } from 'node:timers/promises';
 import { createStore } from '@/storage/store';
 
 import { buildEndpoint, buildFields, buildStoredValues } from '../builders';
+import { suspendCalls } from '../fakes/suspendCalls';
 import { createFakeStorage } from '../fakes/fakeStorage';
 import { launchWithEndpoints, launchWithValues, loadSnapshot } from './storeHelpers';
 
@@ -12,15 +13,6 @@ function setDefaultOwner(store, defaultOwner) {
 
 function listRoutes({ endpoints }) {
   return endpoints.map(({ route }) => route);
-}
-
-/** Suspends every `setItem` until the returned function is called. */
-function suspendWrites(storage) {
-  const { setItem } = storage;
-  let resumeWrites;
-  const resumption = new Promise((resolve) => (resumeWrites = resolve));
-  storage.setItem = (key, value) => resumption.then(() => setItem(key, value));
-  return resumeWrites;
 }
 
 describe('write queue', () => {
@@ -36,7 +28,7 @@ describe('write queue', () => {
 
   it('publishes a change only after its write succeeds', async () => {
     const { actions, storage, store } = await launchWithValues();
-    const resumeWrites = suspendWrites(storage);
+    const resumeWrites = suspendCalls(storage, 'setItem');
 
     const save = actions.createEndpoint(buildFields({ route: '/a' }));
     await waitForPendingCallbacks();
